@@ -1,0 +1,1 @@
+export const MAX_DISH_ID_LENGTH = 80;
