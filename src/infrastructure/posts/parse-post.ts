@@ -1,0 +1,25 @@
+import type { Post } from '@domain/posts/post';
+import { postSchema } from '@domain/posts/post-schema';
+import { timestampMsSchema } from '@infrastructure/firebase/timestamp-schema';
+import type { DocumentSnapshot } from 'firebase/firestore';
+import * as v from 'valibot';
+
+const postDocumentSchema = v.object({
+  ...postSchema.entries,
+  createdAt: timestampMsSchema,
+  updatedAt: timestampMsSchema,
+});
+
+const photoFilesSchema = v.array(v.object({ fileId: v.string() }));
+
+/** Returns `null` for a missing or malformed document. */
+export function parsePost(snapshot: DocumentSnapshot): Post | null {
+  const post = v.safeParse(postDocumentSchema, { ...snapshot.data(), id: snapshot.id });
+  return post.success ? post.output : null;
+}
+
+/** Reads only `photos`, so it also works for a post that `parsePost` rejects. Returns `null` if that field is malformed. */
+export function parseFileIds(snapshot: DocumentSnapshot): string[] | null {
+  const photos = v.safeParse(photoFilesSchema, snapshot.get('photos'));
+  return photos.success ? photos.output.map((photo) => photo.fileId) : null;
+}
