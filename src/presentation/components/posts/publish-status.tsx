@@ -1,0 +1,38 @@
+import type { PublishAttempt } from '@application/posts/publishing-store';
+import { AppText } from '@presentation/components/app-text';
+import { ErrorText } from '@presentation/components/error-text';
+import { describeError } from '@presentation/i18n/describe-error';
+import { messages } from '@presentation/i18n/messages';
+import { SPACING } from '@presentation/theme/measures';
+import { useColors } from '@presentation/theme/use-colors';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Bar as ProgressBar } from 'react-native-progress';
+
+/** The progress of a running attempt, or the reason for a failed one. */
+export function PublishStatus({ attempt }: { readonly attempt: PublishAttempt | undefined }): ReactNode {
+  const colors = useColors();
+  if (attempt?.status === 'failed') return <ErrorText text={describeError(attempt.error)} />;
+  if (attempt?.status !== 'pending') return null;
+
+  const { uploadedPhotoCount, photoCount } = attempt;
+  const { formatUploadProgress, writingPost } = messages.postEditor;
+  const text = uploadedPhotoCount < photoCount ? formatUploadProgress(uploadedPhotoCount + 1, photoCount) : writingPost;
+  // Writing the post is one more step, and the running step counts as half done.
+  const progress = (uploadedPhotoCount + 0.5) / (photoCount + 1);
+  return (
+    <View accessible role="progressbar" aria-label={text} aria-live="polite" style={styles.status}>
+      <AppText color="mutedText">{text}</AppText>
+      <ProgressBar
+        progress={progress}
+        width={null}
+        borderWidth={0}
+        color={colors.accent}
+        unfilledColor={colors.divider}
+        useNativeDriver
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ status: { gap: SPACING.tiny } });

@@ -1,0 +1,75 @@
+import type { Result } from '@core/result';
+import { DISHES } from '@domain/dishes/catalogue/dishes';
+import { findRestrictiveSettings } from '@domain/dishes/dish-preferences';
+import { MOOD_KEYS, type MoodKey } from '@domain/dishes/mood';
+import { filterDishesByMood } from '@domain/dishes/suggestion';
+import { AppText } from '@presentation/components/app-text';
+import { Card } from '@presentation/components/card';
+import { Chip, ChipRow } from '@presentation/components/chip';
+import { ErrorText } from '@presentation/components/error-text';
+import { Notice } from '@presentation/components/notice';
+import { SubmitButton } from '@presentation/components/submit-button';
+import { useAppScope, useUserScope } from '@presentation/context/app-context';
+import { useRequest } from '@presentation/hooks/use-request';
+import { describeError } from '@presentation/i18n/describe-error';
+import { messages } from '@presentation/i18n/messages';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { DishPair } from './dish-pair';
+import { useAllowedDishIds } from './use-allowed-dish-ids';
+
+interface CreateCardProps {
+  readonly hasIllustration: boolean;
+  readonly onCreated: () => void;
+}
+
+export function CreateCard({ hasIllustration, onCreated }: CreateCardProps): ReactNode {
+  const { couples } = useUserScope();
+  const request = useRequest();
+  const [moodFilter, setMoodFilter] = useState<MoodKey | null>(null);
+  const dishIds = useAllowedDishIds(moodFilter);
+  const texts = messages.couples.create;
+
+  async function createSession(): Promise<Result> {
+    const result = await couples.createSession(moodFilter, dishIds);
+    if (result.ok) onCreated();
+    return result;
+  }
+
+  return (
+    <Card>
+      {hasIllustration && dishIds.length > 0 && <DishPair dishIds={dishIds} />}
+      <View>
+        <AppText variant="subheading" role="heading" isCentered>
+          {texts.title}
+        </AppText>
+        <AppText color="mutedText" isCentered>
+          {texts.formatDeckSize(dishIds.length)}
+        </AppText>
+      </View>
+      <ChipRow>
+        {[null, ...MOOD_KEYS].map((mood) => (
+          <Chip
+            key={mood ?? 'any'}
+            text={mood ? messages.dishes.moods[mood].label : texts.anyMood}
+            isSelected={mood === moodFilter}
+            onPress={() => setMoodFilter(mood)}
+          />
+        ))}
+      </ChipRow>
+      <ErrorText text={request.error && describeError(request.error)} />
+      {dishIds.length === 0 ? (
+        <EmptyDeckNotice moodFilter={moodFilter} />
+      ) : (
+        <SubmitButton label={texts.submit} request={request} onPress={() => request.sendRequest(createSession)} />
+      )}
+    </Card>
+  );
+}
+
+function EmptyDeckNotice({ moodFilter }: { readonly moodFilter: MoodKey | null }): ReactNode {
+  const preferences = useStore(useAppScope().dishPreferences);
+  const settings = findRestrictiveSettings(filterDishesByMood(DISHES, moodFilter), preferences);
+  return <Notice text={messages.diets.formatRelaxationAdvice(settings)} />;
+}

@@ -1,0 +1,54 @@
+import type { PartnerView, SessionView } from '@domain/couples/session-view';
+import { AppText } from '@presentation/components/app-text';
+import { messages } from '@presentation/i18n/messages';
+import { RADIUS, SPACING } from '@presentation/theme/measures';
+import { createStylesHook } from '@presentation/theme/use-colors';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+interface SwipeProgressProps {
+  readonly session: SessionView;
+  readonly partner: PartnerView;
+}
+
+/** How many cards each partner has swiped. */
+export function SwipeProgress({ session, partner }: SwipeProgressProps): ReactNode {
+  return (
+    <>
+      <ProgressRow name={messages.couples.you} swipeCount={session.swipeCount} cardCount={session.deck.length} />
+      <ProgressRow name={partner.name} swipeCount={partner.swipeCount} cardCount={session.deck.length} />
+    </>
+  );
+}
+
+interface ProgressRowProps {
+  readonly name: string;
+  readonly swipeCount: number;
+  readonly cardCount: number;
+}
+
+function ProgressRow({ name, swipeCount, cardCount }: ProgressRowProps): ReactNode {
+  const styles = useStyles();
+  const progressText = messages.couples.formatProgress(swipeCount, cardCount);
+  return (
+    <View accessible role="progressbar" aria-label={`${name}: ${progressText}`} style={styles.row}>
+      <View style={styles.texts}>
+        <AppText variant="label" numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
+        <AppText color="mutedText">{progressText}</AppText>
+      </View>
+      <View style={styles.track}>
+        <View style={[styles.bar, { width: `${(100 * swipeCount) / cardCount}%` }]} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { gap: SPACING.tiny },
+  texts: { flexDirection: 'row', gap: SPACING.gap },
+  name: { flex: 1 },
+  track: { overflow: 'hidden', borderRadius: RADIUS.pill, backgroundColor: colors.divider },
+  bar: { height: SPACING.small, borderRadius: RADIUS.pill, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,98 @@
+import { CUISINE_KEYS } from '@domain/dishes/cuisine';
+import { MAX_VENUE_NAME_LENGTH } from '@domain/posts/post';
+import { AppText } from '@presentation/components/app-text';
+import { Chip } from '@presentation/components/chip';
+import { ErrorText } from '@presentation/components/error-text';
+import { RatingField } from '@presentation/components/rating';
+import { messages } from '@presentation/i18n/messages';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FormTextField, type FieldPositionListeners } from './form-text-field';
+import { usePostField } from './use-post-field';
+
+export function CuisineField(): ReactNode {
+  const { value, setValue, errorText } = usePostField('cuisine');
+  return (
+    <>
+      <ChipGroup
+        label={messages.postEditor.cuisine}
+        options={CUISINE_KEYS}
+        optionTexts={messages.dishes.cuisines}
+        value={value}
+        onChange={setValue}
+      />
+      <ErrorText text={errorText} />
+    </>
+  );
+}
+
+export function PostRatingField(): ReactNode {
+  const { value, setValue, errorText } = usePostField('rating');
+  return (
+    <>
+      <RatingField label={messages.postEditor.rating} rating={value} onChange={setValue} />
+      <ErrorText text={errorText} />
+    </>
+  );
+}
+
+export function PlaceFields(listeners: FieldPositionListeners): ReactNode {
+  const { value, setValue } = usePostField('placeType');
+  const texts = messages.postEditor;
+  return (
+    <>
+      <ChipGroup
+        label={texts.placeType}
+        options={['home', 'venue']}
+        optionTexts={texts.placeTypes}
+        value={value}
+        onChange={setValue}
+      />
+      {value === 'venue' && (
+        <FormTextField
+          name="venueName"
+          {...texts.venueName}
+          lengthLimit={MAX_VENUE_NAME_LENGTH}
+          returnKeyType="done"
+          {...listeners}
+        />
+      )}
+    </>
+  );
+}
+
+interface ChipGroupProps<Option extends string> {
+  readonly label: string;
+  readonly options: readonly Option[];
+  readonly optionTexts: Readonly<Record<Option, string>>;
+  readonly value: Option | null;
+  readonly onChange: (option: Option) => void;
+}
+
+function ChipGroup<Option extends string>({
+  label,
+  options,
+  optionTexts,
+  value,
+  onChange,
+}: ChipGroupProps<Option>): ReactNode {
+  return (
+    <View>
+      <AppText variant="label">{label}</AppText>
+      <View role="radiogroup" aria-label={label} style={styles.chips}>
+        {options.map((option) => (
+          <Chip
+            key={option}
+            text={optionTexts[option]}
+            isSelected={option === value}
+            onPress={() => onChange(option)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+});
