@@ -1,0 +1,16 @@
+import { getReportId, type Report } from '@domain/moderation/report';
+import { randomUUID } from 'node:crypto';
+import { queryReportsOfPost } from '../../../functions/src/moderation/report-store';
+import { getAdmin } from './admin';
+
+export async function createTestReport(postId: string, overrides: Partial<Report> = {}): Promise<void> {
+  const report = { postId, reporterId: randomUUID(), reason: 'spam', comment: null, status: 'open', ...overrides };
+  await getAdmin()
+    .firestore.doc(`reports/${getReportId(postId, report.reporterId)}`)
+    .set({ ...report, createdAt: new Date(overrides.createdAt ?? Date.now()) });
+}
+
+export async function readReportsOfPost(postId: string) {
+  const { docs } = await queryReportsOfPost(getAdmin().firestore, postId).get();
+  return docs.map((snapshot) => snapshot.data());
+}
