@@ -54,7 +54,7 @@ export function createUserScope(userId: string, ports: UserScopePorts, connectio
   const profile = createProfileStore(context, ports);
   const journal = createJournalStore(context, ports);
   const postStores = createPostStores(context, ports);
-  const { posts, publishing } = postStores;
+  const { posts, publishing, mediaClient } = postStores;
 
   return {
     userId,
@@ -65,7 +65,7 @@ export function createUserScope(userId: string, ports: UserScopePorts, connectio
     reports: createReportsStore(context, ports, posts),
     blocks: createBlocksStore(context, ports, posts),
     moderation: createModerationStore(context, ports, posts),
-    accountDeletion: createAccountDeletionStore(context, { ...ports, profile, publishing }),
+    accountDeletion: createAccountDeletionStore(context, { ...ports, profile, publishing, mediaClient }),
     exportAccount: () => exportAccount(context, { ...ports, journal, publishing }),
     dispose: () => controller.abort(),
   };

@@ -2,6 +2,7 @@ import { createPersistedStore } from '@application/platform/persisted-store';
 import type { ReadonlyStore } from '@application/platform/readonly-store';
 import type { UserContext } from '@application/platform/user-context';
 import { createUserStorage } from '@application/platform/user-storage';
+import type { MediaClient } from '@application/posts/media-client';
 import type { PostPorts } from '@application/posts/post-stores';
 import type { PublishingStore } from '@application/posts/publishing-store';
 import type { AppError } from '@core/app-error';
@@ -15,13 +16,14 @@ import { createStore } from 'zustand/vanilla';
 import { listUploadedFileIds, removeUploadedFiles } from './account-photos';
 import { runAfterSignOut } from './run-after-sign-out';
 
-interface AccountDeletionDependencies extends Pick<PostPorts, 'postService' | 'mediaStore' | 'photoFiles'> {
+interface AccountDeletionDependencies extends Pick<PostPorts, 'postService' | 'photoFiles'> {
   readonly accountService: Pick<AccountService, 'deleteAccount'>;
   readonly authService: Pick<AuthService, 'subscribe'>;
   /** The whole phone's storage, because the user's view of it refuses removals after sign-out. */
   readonly storage: KeyValueStorage;
   readonly profile: ReadonlyStore<{ readonly isDeleted: boolean }>;
   readonly publishing: PublishingStore;
+  readonly mediaClient: MediaClient;
 }
 
 interface AccountDeletionState {
@@ -44,7 +46,7 @@ export function createAccountDeletionStore(
   dependencies: AccountDeletionDependencies,
 ): AccountDeletionStore {
   const { userId, signal } = context;
-  const { accountService, authService, postService, mediaStore, photoFiles, profile, publishing } = dependencies;
+  const { accountService, authService, postService, mediaClient, photoFiles, profile, publishing } = dependencies;
   const store = createStore<AccountDeletionState>(() => ({ isStarted: false, isPending: false, error: null }));
   const progress = createPersistedStore(
     { storage: context.storage, key: 'accountDeletion', schema: progressSchema },
@@ -73,7 +75,7 @@ export function createAccountDeletionStore(
 
     progress.setState({ isStarted: true });
     // Before the posts, which hold the only record of these file ids.
-    const photoRemoval = await removeUploadedFiles(mediaStore, fileIds.value);
+    const photoRemoval = await removeUploadedFiles(mediaClient, fileIds.value);
     if (!photoRemoval.ok) return photoRemoval;
     progress.setState({ arePhotosRemoved: true });
 

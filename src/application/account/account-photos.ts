@@ -1,12 +1,10 @@
+import type { MediaClient } from '@application/posts/media-client';
 import type { PublishingStore } from '@application/posts/publishing-store';
 import { failWith, succeed, type Result } from '@core/result';
-import { withTimeout } from '@core/timeout';
-import type { MediaStore } from '@domain/posts/media-store';
 import { listCleanupFileIds } from '@domain/posts/post-draft';
 import type { PostService } from '@domain/posts/post-service';
 
 const REMOVAL_BATCH_SIZE = 10;
-const REMOVAL_TIMEOUT_MS = 30_000;
 
 /** Every file that the media store may hold for the user: those of the posts, the drafts and the queued deletions. */
 export async function listUploadedFileIds(
@@ -33,16 +31,10 @@ async function waitForPublishAttempts(publishing: PublishingStore): Promise<void
   await Promise.all(pendingDrafts.map((draft) => publishing.publishDraft(draft)));
 }
 
-export async function removeUploadedFiles(
-  mediaStore: Pick<MediaStore, 'remove'> | undefined,
-  fileIds: readonly string[],
-): Promise<Result> {
-  if (!mediaStore) return fileIds.length === 0 ? succeed() : failWith('photo_removal_failed');
+export async function removeUploadedFiles(mediaClient: MediaClient, fileIds: readonly string[]): Promise<Result> {
   for (let startIndex = 0; startIndex < fileIds.length; startIndex += REMOVAL_BATCH_SIZE) {
     const batch = fileIds.slice(startIndex, startIndex + REMOVAL_BATCH_SIZE);
-    const removals = await Promise.all(
-      batch.map((fileId) => withTimeout(mediaStore.remove(fileId), REMOVAL_TIMEOUT_MS)),
-    );
+    const removals = await Promise.all(batch.map(mediaClient.remove));
     if (removals.some((removal) => !removal.ok)) return failWith('photo_removal_failed');
   }
   return succeed();

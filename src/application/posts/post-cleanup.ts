@@ -2,17 +2,14 @@ import { canSync } from '@application/platform/connection-store';
 import { subscribeToSyncTriggers, type UserContext } from '@application/platform/user-context';
 import { failWith, succeed, type Result } from '@core/result';
 import { createTaskQueue } from '@core/task-queue';
-import { withTimeout } from '@core/timeout';
-import type { MediaStore } from '@domain/posts/media-store';
 import type { PostService } from '@domain/posts/post-service';
+import type { MediaClient } from './media-client';
 import type { PostCleanup, PostOutbox } from './post-outbox';
 import type { PostStore } from './post-store';
 
-const REMOVAL_TIMEOUT_MS = 15_000;
-
 interface CleanupDependencies {
   readonly postService: PostService;
-  readonly mediaStore?: MediaStore | undefined;
+  readonly mediaClient: MediaClient;
   readonly posts: PostStore;
   readonly outbox: PostOutbox;
 }
@@ -20,15 +17,9 @@ interface CleanupDependencies {
 /** Runs the outbox's cleanups at every sync trigger, and returns a function that runs them at once. */
 export function startCleanupRunner(
   context: UserContext,
-  { postService, mediaStore, posts, outbox }: CleanupDependencies,
+  { postService, mediaClient, posts, outbox }: CleanupDependencies,
 ): () => Promise<void> {
   const enqueueTask = createTaskQueue();
-
-  async function removeFile(fileId: string): Promise<Result> {
-    return mediaStore
-      ? withTimeout(mediaStore.remove(fileId), REMOVAL_TIMEOUT_MS)
-      : failWith('media_store_unavailable');
-  }
 
   // The phone's copy of the post may be stale, and after the deletion only the outbox can name its files.
   async function addServerFileIds(cleanup: PostCleanup): Promise<Result<PostCleanup>> {
@@ -56,7 +47,7 @@ export function startCleanupRunner(
     if (!usedFileIds.ok) return usedFileIds;
     if (context.signal.aborted) return failWith('unauthenticated');
     const unusedFileIds = fileIds.filter((fileId) => !usedFileIds.value.includes(fileId));
-    const removals = await Promise.all(unusedFileIds.map(removeFile));
+    const removals = await Promise.all(unusedFileIds.map(mediaClient.remove));
     return removals.find((removal) => !removal.ok) ?? succeed();
   }
 

@@ -7,6 +7,7 @@ import type { Post } from '@domain/posts/post';
 import type { PostService } from '@domain/posts/post-service';
 import type { SavedRecipeService } from '@domain/saved-recipes/saved-recipe-service';
 import { createFeedStore, type FeedStore } from './feed-store';
+import { createMediaClient, type MediaClient } from './media-client';
 import { createPhotoImporter, type PhotoImporter, type PhotoImporterPorts } from './photo-importer';
 import { createPostList } from './post-list';
 import { createPostStore, type PostStore } from './post-store';
@@ -26,11 +27,13 @@ export interface PostStores {
   readonly savedRecipes: SavedRecipesStore;
   readonly publishing: PublishingStore;
   readonly photoImporter: PhotoImporter;
+  readonly mediaClient: MediaClient;
 }
 
 export function createPostStores(context: UserContext, ports: PostPorts): PostStores {
   const posts = createPostStore(ports.postService);
-  const dependencies = { ...ports, posts };
+  const mediaClient = createMediaClient(ports.mediaStore);
+  const dependencies = { ...ports, posts, mediaClient };
   return {
     posts,
     feed: createFeedStore(context, dependencies),
@@ -38,5 +41,6 @@ export function createPostStores(context: UserContext, ports: PostPorts): PostSt
     savedRecipes: createSavedRecipesStore(context, dependencies),
     publishing: createPublishingStore(context, dependencies),
     photoImporter: createPhotoImporter(context.userId, ports),
+    mediaClient,
   };
 }

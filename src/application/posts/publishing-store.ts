@@ -9,7 +9,6 @@ import { areFormValuesEqual, postFormValuesSchema, type PostFormValues } from '@
 import { buildBlankFormValues, toFormValues } from '@domain/posts/post-form-mapping';
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
-import { createOrderedMediaStore } from './ordered-media-store';
 import { startCleanupRunner } from './post-cleanup';
 import { createPostOutbox, type OutboxState } from './post-outbox';
 import { sendDraft, type SendDraftDependencies } from './send-draft';
@@ -45,10 +44,9 @@ export interface PublishingStore extends ReadonlyStore<PublishingState> {
 }
 
 export function createPublishingStore(context: UserContext, dependencies: PublishingDependencies): PublishingStore {
-  const { createId, photoFiles, posts } = dependencies;
-  const mediaStore = dependencies.mediaStore && createOrderedMediaStore(dependencies.mediaStore);
+  const { createId, mediaClient, photoFiles, posts } = dependencies;
   const outbox = createPostOutbox(context, photoFiles);
-  const runCleanups = startCleanupRunner(context, { ...dependencies, mediaStore, outbox });
+  const runCleanups = startCleanupRunner(context, { ...dependencies, outbox });
   const store = createStore<PublishingState>(() => ({ ...outbox.getState(), attempts: {} }));
   outbox.subscribe((outboxState) => store.setState(outboxState));
 
@@ -120,7 +118,7 @@ export function createPublishingStore(context: UserContext, dependencies: Publis
 
     onProgress(0);
     await saveChanges({ isSubmitted: true });
-    const result = await sendDraft(context, { ...dependencies, mediaStore }, { draft, saveChanges, onProgress });
+    const result = await sendDraft(context, dependencies, { draft, saveChanges, onProgress });
     if (result.ok) {
       await closeDraft(draft, { shouldDeletePost: false });
       if (draft.isNewPost) await outbox.update(() => ({ lastCity: toFormValues(result.value).city }));
@@ -155,7 +153,7 @@ export function createPublishingStore(context: UserContext, dependencies: Publis
 
   return {
     ...store,
-    isAvailable: mediaStore !== undefined,
+    isAvailable: mediaClient.isAvailable,
     openDraft,
     saveDraft,
     publishDraft,

@@ -1,22 +1,19 @@
 import { canSync } from '@application/platform/connection-store';
 import type { UserContext } from '@application/platform/user-context';
 import { failWith, succeed, type Result } from '@core/result';
-import { withTimeout } from '@core/timeout';
 import type { PhotoFiles } from '@domain/posts/device-photos';
-import type { MediaStore } from '@domain/posts/media-store';
 import { MAX_PHOTO_COUNT, type PhotoRef, type Post } from '@domain/posts/post';
 import { mergeDraftPhotos, type PostDraft } from '@domain/posts/post-draft';
 import { postFormSchema, type FormPhoto } from '@domain/posts/post-form';
 import { toPostContent } from '@domain/posts/post-form-mapping';
 import type { PostService } from '@domain/posts/post-service';
 import * as v from 'valibot';
+import type { MediaClient } from './media-client';
 import type { PostStore } from './post-store';
-
-export const UPLOAD_TIMEOUT_MS = 60_000;
 
 export interface SendDraftDependencies {
   readonly postService: PostService;
-  readonly mediaStore?: MediaStore | undefined;
+  readonly mediaClient: MediaClient;
   readonly photoFiles: PhotoFiles;
   readonly posts: PostStore;
 }
@@ -31,7 +28,7 @@ interface SendDraftRequest {
 /** Uploads the photos that are still missing, writes the post and reads it back. It is safe to repeat. */
 export async function sendDraft(
   { userId, signal, connection }: UserContext,
-  { postService, mediaStore, photoFiles, posts }: SendDraftDependencies,
+  { postService, mediaClient, photoFiles, posts }: SendDraftDependencies,
   { draft, saveChanges, onProgress }: SendDraftRequest,
 ): Promise<Result<Post>> {
   const { postId, isNewPost } = draft;
@@ -45,10 +42,8 @@ export async function sendDraft(
   async function uploadPhoto({ url, ...photo }: FormPhoto): Promise<Result<PhotoRef>> {
     const uploadedPhoto = url === null ? uploads[photo.fileId] : { ...photo, url };
     if (uploadedPhoto) return succeed(uploadedPhoto);
-    if (!mediaStore) return failWith('media_store_unavailable');
     await recordUpload(photo.fileId, null);
-    const file = { ...photo, uri: photoFiles.getUri(photo.fileId) };
-    const result = await withTimeout(mediaStore.upload(file), UPLOAD_TIMEOUT_MS);
+    const result = await mediaClient.upload({ ...photo, uri: photoFiles.getUri(photo.fileId) });
     if (result.ok) await recordUpload(photo.fileId, result.value);
     return result;
   }

@@ -1,5 +1,6 @@
 import { createUserContext } from '@application/__fixtures__/fake-device';
 import { createPostEnvironment, flushPromises } from '@application/posts/__fixtures__/post-environment';
+import { UPLOAD_TIMEOUT_MS } from '@application/posts/media-client';
 import { createPostStores } from '@application/posts/post-stores';
 import { failWith, succeed } from '@core/result';
 import { buildPost } from '@domain/posts/__fixtures__/posts';
@@ -13,11 +14,12 @@ async function setUpAccount() {
   const environment = createPostEnvironment([POST]);
   const { storage } = environment.device;
   const context = createUserContext(environment.device);
-  const { publishing } = createPostStores(context, environment);
+  const { publishing, mediaClient } = createPostStores(context, environment);
   const dependencies = {
     ...environment,
     storage,
     publishing,
+    mediaClient,
     profile: createStore(() => ({ isDeleted: false })),
     authService: { subscribe: jest.fn().mockReturnValue(jest.fn()) },
     accountService: { deleteAccount: jest.fn().mockResolvedValue(succeed()) },
@@ -36,6 +38,8 @@ async function setUpAccount() {
   const listPhoneData = () => [...storage.values.keys(), ...environment.localFileIds];
   return { ...dependencies, deletion, draft, signOut, listPhoneData };
 }
+
+afterEach(() => jest.useRealTimers());
 
 it('changes nothing when the server is unreachable', async () => {
   const { deletion, postService, remoteFileIds } = await setUpAccount();
@@ -76,6 +80,19 @@ it('removes the photo that a running publish attempt uploads', async () => {
   await Promise.all([publishing.publishDraft(draft), deletion.deleteAccount()]);
 
   expect(mediaStore.upload).toHaveBeenCalledTimes(1);
+  expect([...remoteFileIds]).toEqual([]);
+});
+
+it('removes a timed-out upload that completes during the deletion', async () => {
+  const { deletion, publishing, draft, delayNextUpload, remoteFileIds } = await setUpAccount();
+  jest.useFakeTimers();
+  delayNextUpload(UPLOAD_TIMEOUT_MS + 1_000);
+  void publishing.publishDraft(draft);
+  await jest.advanceTimersByTimeAsync(UPLOAD_TIMEOUT_MS);
+
+  void deletion.deleteAccount();
+  await jest.advanceTimersByTimeAsync(1_000);
+
   expect([...remoteFileIds]).toEqual([]);
 });
 

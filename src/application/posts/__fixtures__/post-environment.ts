@@ -106,6 +106,13 @@ export function createPostEnvironment(initialPosts: Post[] = []) {
     ports.postService.writePost.mockImplementationOnce((write) => writePost(write).then(() => failWith('timeout')));
   }
 
+  function delayNextUpload(delayMs: number): void {
+    const upload = ports.mediaStore.upload.getMockImplementation()!;
+    ports.mediaStore.upload.mockImplementationOnce(
+      (file) => new Promise((resolve) => setTimeout(() => resolve(upload(file)), delayMs)),
+    );
+  }
+
   return {
     ...ports,
     device,
@@ -116,5 +123,6 @@ export function createPostEnvironment(initialPosts: Post[] = []) {
     launchStores,
     buildValuesWithPhotos,
     loseNextWriteReply,
+    delayNextUpload,
   };
 }

@@ -2,7 +2,7 @@ import { failWith, succeed } from '@core/result';
 import { buildPost } from '@domain/posts/__fixtures__/posts';
 import type { Post } from '@domain/posts/post';
 import { createPostEnvironment, flushPromises } from '../__fixtures__/post-environment';
-import { UPLOAD_TIMEOUT_MS } from '../send-draft';
+import { UPLOAD_TIMEOUT_MS } from '../media-client';
 
 /** A saved draft with the photos a, b and c. With `editedPost`, they replace that post's photo. */
 async function setUpDraft(editedPost?: Post) {
@@ -160,12 +160,9 @@ describe('discarding', () => {
   });
 
   it('removes a timed-out upload that completes after the discard', async () => {
-    const { publishing, draft, mediaStore, readStoredData } = await setUpDraft();
-    const upload = mediaStore.upload.getMockImplementation()!;
+    const { publishing, draft, delayNextUpload, readStoredData } = await setUpDraft();
     jest.useFakeTimers();
-    mediaStore.upload.mockImplementationOnce(
-      (file) => new Promise((resolve) => setTimeout(() => resolve(upload(file)), UPLOAD_TIMEOUT_MS + 1_000)),
-    );
+    delayNextUpload(UPLOAD_TIMEOUT_MS + 1_000);
     void publishing.publishDraft(draft);
     await jest.advanceTimersByTimeAsync(UPLOAD_TIMEOUT_MS);
 
