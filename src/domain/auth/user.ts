@@ -1,3 +1,4 @@
+import { normalizeSingleLine } from '@core/single-line';
 import * as v from 'valibot';
 
 export const MIN_DISPLAY_NAME_LENGTH = 2;
@@ -17,8 +18,7 @@ export interface User {
 
 export const displayNameSchema = v.pipe(
   v.string(),
-  v.transform((name) => name.replace(/\s+/g, ' ')),
-  v.trim(),
+  v.transform(normalizeSingleLine),
   v.minLength(MIN_DISPLAY_NAME_LENGTH),
   v.maxLength(MAX_DISPLAY_NAME_LENGTH),
 );

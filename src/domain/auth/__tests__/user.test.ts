@@ -15,6 +15,14 @@ describe('displayNameSchema', () => {
     expect(v.is(displayNameSchema, 'я'.repeat(length))).toBe(false);
   });
 
+  it.each(['\u200b\u200b', '\u2800\u2800'])('rejects the invisible name %j', (name) => {
+    expect(v.is(displayNameSchema, name)).toBe(false);
+  });
+
+  it('removes the direction marks of a name that was copied from the contacts', () => {
+    expect(v.parse(displayNameSchema, '\u202aМира\u202c')).toBe('Мира');
+  });
+
   it('measures the length after trimming', () => {
     expect(v.is(displayNameSchema, '  я  ')).toBe(false);
   });
