@@ -14,13 +14,23 @@ export interface SearchIndex<T> {
   readonly findExactMatches: (query: string) => T[];
 }
 
+interface IndexEntry<T> {
+  readonly item: T;
+  readonly spacedText: string;
+  readonly joinedText: string;
+}
+
+/** The first query builds the index, so one that is created at module level does not delay the launch. */
 export function createSearchIndex<T>(items: readonly T[], getText: (item: T) => string): SearchIndex<T> {
-  const entries = items.map((item) => {
+  let entries: IndexEntry<T>[] | undefined;
+
+  function buildEntry(item: T): IndexEntry<T> {
     const words = splitWords(getText(item));
     return { item, spacedText: words.join(' '), joinedText: words.join('') };
-  });
+  }
 
   function filterItems(field: 'spacedText' | 'joinedText', patternSources: readonly string[]): T[] {
+    entries ??= items.map(buildEntry);
     const patterns = patternSources.map((source) => new RegExp(source));
     return entries.filter((entry) => patterns.every((pattern) => pattern.test(entry[field]))).map(({ item }) => item);
   }
