@@ -19,8 +19,8 @@ export interface SessionSnapshot {
 export interface CouplesService {
   readonly createSession: (moodFilter: MoodKey | null, dishIds: readonly string[]) => Promise<Result<CoupleSession>>;
   readonly joinSession: (code: string, dishIds: readonly string[]) => Promise<Result<CoupleSession>>;
-  readonly resumeSession: (sessionId: string) => Promise<Result<unknown>>;
-  readonly leaveSession: (sessionId: string) => Promise<Result<unknown>>;
+  readonly resumeSession: (sessionId: string) => Promise<Result>;
+  readonly leaveSession: (sessionId: string) => Promise<Result>;
   readonly sendSwipe: (swipe: Omit<Swipe, 'at'>) => Promise<Result>;
   readonly sendHeartbeat: (sessionId: string, heartbeat: Omit<Presence, 'lastSeenAt'>) => Promise<Result>;
   /** No snapshot is guaranteed after `onError`. */

@@ -24,7 +24,7 @@ export const sessionSchema = v.object({
 
 export const likeSchema = v.object({ userId: v.string(), dishId: v.string(), liked: v.boolean(), at: v.number() });
 
-export const presenceSchema = v.object({ userId: v.string(), lastSeenAt: v.number(), swipeCount: v.number() });
+const presenceSchema = v.object({ userId: v.string(), lastSeenAt: v.number(), swipeCount: v.number() });
 
 export const sessionRecordSchema: v.GenericSchema<unknown, SessionRecord> = v.object({
   userId: v.string(),

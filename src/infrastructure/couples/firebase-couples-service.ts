@@ -2,6 +2,7 @@ import { failWith, succeed, type Result } from '@core/result';
 import type { CouplesService } from '@domain/couples/couples-service';
 import type { CoupleSession } from '@domain/couples/session';
 import { getSwipeId } from '@domain/couples/swipe';
+import { emptyReplySchema } from '@infrastructure/firebase/empty-reply-schema';
 import type { FirebaseClient } from '@infrastructure/firebase/firebase-client';
 import { doc, getDocFromServer, serverTimestamp, setDoc } from 'firebase/firestore';
 import * as v from 'valibot';
@@ -25,8 +26,8 @@ export function createFirebaseCouplesService(client: FirebaseClient): CouplesSer
   return {
     createSession: (moodFilter, dishIds) => requestSession('createSession', { moodFilter, dishIds }),
     joinSession: (code, dishIds) => requestSession('joinSession', { code, dishIds }),
-    resumeSession: (sessionId) => callFunction('resumeSession', { sessionId }, v.unknown()),
-    leaveSession: (sessionId) => callFunction('leaveSession', { sessionId }, v.unknown()),
+    resumeSession: (sessionId) => callFunction('resumeSession', { sessionId }, emptyReplySchema),
+    leaveSession: (sessionId) => callFunction('leaveSession', { sessionId }, emptyReplySchema),
     sendSwipe: (swipe) => {
       const reference = doc(getSwipeCollection(firestore, swipe.sessionId), getSwipeId(swipe.userId, swipe.dishId));
       return writeDocument(reference, () => setDoc(reference, { ...swipe, at: serverTimestamp() }));

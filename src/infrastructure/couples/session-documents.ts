@@ -1,6 +1,7 @@
 import type { Like } from '@domain/couples/couples-service';
 import type { CoupleSession, Presence } from '@domain/couples/session';
-import { likeSchema, presenceSchema, sessionSchema } from '@domain/couples/session-schemas';
+import { likeSchema, sessionSchema } from '@domain/couples/session-schemas';
+import { parseDocument } from '@infrastructure/firebase/parse-document';
 import { timestampMsSchema } from '@infrastructure/firebase/timestamp-schema';
 import {
   collection,
@@ -18,7 +19,10 @@ const sessionDocumentSchema = v.object({
   expiresAt: timestampMsSchema,
 });
 const likeDocumentSchema = v.object({ ...likeSchema.entries, at: timestampMsSchema });
-const presenceDocumentSchema = v.object({ ...presenceSchema.entries, lastSeenAt: timestampMsSchema });
+const presenceDocumentSchema = v.pipe(
+  v.object({ id: v.string(), swipeCount: v.number(), lastSeenAt: timestampMsSchema }),
+  v.transform(({ id, ...fields }) => ({ userId: id, ...fields })),
+);
 
 export function getSessionReference(firestore: Firestore, sessionId: string): DocumentReference {
   return doc(firestore, 'sessions', sessionId);
@@ -32,19 +36,14 @@ export function getPresenceCollection(firestore: Firestore, sessionId: string): 
   return collection(getSessionReference(firestore, sessionId), 'presence');
 }
 
-function parseOrNull<T>(schema: v.GenericSchema<unknown, T>, fields: unknown): T | null {
-  const result = v.safeParse(schema, fields);
-  return result.success ? result.output : null;
-}
-
 export function parseSession(document: DocumentSnapshot): CoupleSession | null {
-  return parseOrNull(sessionDocumentSchema, { ...document.data(), id: document.id });
+  return parseDocument(sessionDocumentSchema, document);
 }
 
 export function parseLike(document: DocumentSnapshot): Like | null {
-  return parseOrNull(likeDocumentSchema, document.data());
+  return parseDocument(likeDocumentSchema, document);
 }
 
 export function parsePresence(document: DocumentSnapshot): Presence | null {
-  return parseOrNull(presenceDocumentSchema, { ...document.data(), userId: document.id });
+  return parseDocument(presenceDocumentSchema, document);
 }

@@ -1,7 +1,13 @@
 import { failWith, succeed, type Result } from '@core/result';
 import { withTimeout } from '@core/timeout';
 import type { NetworkMonitor } from '@domain/platform/device';
-import { disableNetwork, enableNetwork, type DocumentReference } from 'firebase/firestore';
+import {
+  disableNetwork,
+  enableNetwork,
+  runTransaction,
+  type DocumentReference,
+  type Transaction,
+} from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import * as v from 'valibot';
 import { toAppError } from './firebase-error';
@@ -11,10 +17,12 @@ const DEFAULT_REQUEST_TIMEOUT_MS = 12_000;
 
 /** Every adapter sends its requests through here: each fails at once while offline, times out, and never rejects. */
 export interface FirebaseClient extends FirebaseServices {
-  /** For reads, transactions and Auth requests. */
+  /** For reads and Auth requests. */
   readonly runRequest: <T>(request: () => Promise<T>) => Promise<Result<T>>;
   /** For `setDoc`, `updateDoc` and `deleteDoc` on `reference`. After a `timeout` the write may still commit. */
   readonly writeDocument: (reference: DocumentReference, write: () => Promise<void>) => Promise<Result>;
+  /** `writeDocument` in a transaction with one attempt, which the SDK neither queues nor applies to later reads. */
+  readonly commitOnce: (reference: DocumentReference, write: (transaction: Transaction) => unknown) => Promise<Result>;
   readonly callFunction: <T>(
     name: string,
     data: object | null,
@@ -61,6 +69,10 @@ export function createFirebaseClient(
     ...services,
     runRequest,
     writeDocument,
+    commitOnce: (reference, write) =>
+      writeDocument(reference, async () => {
+        await runTransaction(services.firestore, async (transaction) => await write(transaction), { maxAttempts: 1 });
+      }),
     // The callable's own timeout excludes the wait for Auth, so runRequest bounds the whole call.
     callFunction: (name, data, replySchema, timeoutMs = requestTimeoutMs) =>
       runRequest(async () => {

@@ -35,7 +35,7 @@ export function createFirebaseJournalService({ firestore, runRequest, writeDocum
   async function readPage(userId: string, cursor: PullCursor | null): Promise<EntryPage> {
     const firstPageQuery = query(getCollection(userId), orderBy('syncedAt'), orderBy(documentId()), limit(PAGE_SIZE));
     const pageQuery = cursor ? query(firstPageQuery, createStartConstraint(cursor)) : firstPageQuery;
-    const documents = (await getDocsFromServer(pageQuery)).docs.map(parseDocument);
+    const documents = (await getDocsFromServer(pageQuery)).docs.map(parseEntryDocument);
     return {
       entries: documents.map(({ entry }) => entry),
       endCursor: documents.at(-1)?.cursor ?? null,
@@ -51,7 +51,7 @@ export function createFirebaseJournalService({ firestore, runRequest, writeDocum
     fetchEntry: (userId, entryId) =>
       runRequest(async () => {
         const snapshot = await getDocFromServer(doc(getCollection(userId), entryId));
-        return snapshot.exists() ? parseDocument(snapshot).entry : null;
+        return snapshot.exists() ? parseEntryDocument(snapshot).entry : null;
       }),
     fetchPage: (userId, cursor) => runRequest(() => readPage(userId, cursor)),
   };
@@ -61,7 +61,7 @@ export function createFirebaseJournalService({ firestore, runRequest, writeDocum
  * Throws instead of skipping a document, so the cursor never passes an entry that was not stored. The SDK applies
  * pending writes even to a server read; such a document has a null `syncedAt` and is thus never taken as synced.
  */
-function parseDocument(snapshot: QueryDocumentSnapshot): { entry: CookEntry; cursor: PullCursor } {
+function parseEntryDocument(snapshot: QueryDocumentSnapshot): { entry: CookEntry; cursor: PullCursor } {
   const { syncedAt, ...entry } = v.parse(documentSchema, { ...snapshot.data(), id: snapshot.id });
   const syncedAtMicros = syncedAt.seconds * MICROS_PER_SECOND + Math.floor(syncedAt.nanoseconds / NANOS_PER_MICRO);
   return { entry, cursor: { syncedAtMicros, entryId: entry.id } };

@@ -5,6 +5,7 @@ import { concatenatePages, mapPages, type LoadPage } from '@domain/paging/page';
 import type { HiddenReason, Post } from '@domain/posts/post';
 import { emptyReplySchema } from '@infrastructure/firebase/empty-reply-schema';
 import type { FirebaseClient } from '@infrastructure/firebase/firebase-client';
+import { parseDocument } from '@infrastructure/firebase/parse-document';
 import { timestampMsSchema } from '@infrastructure/firebase/timestamp-schema';
 import { loadQueryPage } from '@infrastructure/paging/load-query-page';
 import { parsePost } from '@infrastructure/posts/parse-post';
@@ -42,8 +43,8 @@ export function createFirebaseModerationService(client: FirebaseClient): Moderat
       query(collection(firestore, 'reports'), where('postId', 'in', postIds), where('status', '==', 'open')),
     );
     return docs
-      .map((snapshot) => v.safeParse(reportDocumentSchema, snapshot.data()))
-      .flatMap((report) => (report.success ? report.output : []))
+      .map((snapshot) => parseDocument(reportDocumentSchema, snapshot))
+      .filter((report) => report !== null)
       .sort((first, second) => first.createdAt - second.createdAt);
   }
 

@@ -10,11 +10,11 @@ import {
   type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 
-/** Loads the first page of `orderedQuery`, without the documents for which `parseDocument` returns `null`. */
+/** Loads the first page of `orderedQuery`, without the documents for which `parseItem` returns `null`. */
 export function loadQueryPage<Item>(
   client: FirebaseClient,
   orderedQuery: Query,
-  parseDocument: (snapshot: QueryDocumentSnapshot) => Item | null,
+  parseItem: (snapshot: QueryDocumentSnapshot) => Item | null,
 ): Promise<Result<Page<Item>>> {
   return client.runRequest(async () => {
     // The extra document shows whether another page exists.
@@ -24,9 +24,9 @@ export function loadQueryPage<Item>(
     return {
       items: docs
         .slice(0, PAGE_SIZE)
-        .map(parseDocument)
+        .map(parseItem)
         .filter((item) => item !== null),
-      loadNextPage: cursor ? () => loadQueryPage(client, query(orderedQuery, startAfter(cursor)), parseDocument) : null,
+      loadNextPage: cursor ? () => loadQueryPage(client, query(orderedQuery, startAfter(cursor)), parseItem) : null,
     };
   });
 }

@@ -5,27 +5,14 @@ import { INITIAL_MODERATION_STATE, type Post } from '@domain/posts/post';
 import type { PostService, PostWrite } from '@domain/posts/post-service';
 import type { FirebaseClient } from '@infrastructure/firebase/firebase-client';
 import { loadQueryPage } from '@infrastructure/paging/load-query-page';
-import {
-  doc,
-  getDocFromServer,
-  runTransaction,
-  serverTimestamp,
-  type DocumentReference,
-  type Transaction,
-} from 'firebase/firestore';
+import { doc, getDocFromServer, serverTimestamp, type DocumentReference } from 'firebase/firestore';
 import { parseFileIds, parsePost } from './parse-post';
 import { buildPostQuery } from './post-query';
 
+/** Writes use `commitOnce`: the SDK would queue a plain write and send it after the user has discarded the draft. */
 export function createFirebasePostService(client: FirebaseClient): PostService {
-  const { firestore, runRequest, writeDocument } = client;
+  const { firestore, runRequest, writeDocument, commitOnce } = client;
   const getReference = (postId: string): DocumentReference => doc(firestore, 'posts', postId);
-
-  // The SDK would queue a plain write and send it after the user has discarded the draft. It never queues a transaction.
-  function commitOnce(reference: DocumentReference, write: (transaction: Transaction) => unknown): Promise<Result> {
-    return writeDocument(reference, async () => {
-      await runTransaction(firestore, async (transaction) => await write(transaction), { maxAttempts: 1 });
-    });
-  }
 
   async function getPost(postId: string): Promise<Result<Post | null>> {
     const result = await runRequest(async () => parsePost(await getDocFromServer(getReference(postId))));

@@ -1,5 +1,6 @@
 import type { Post } from '@domain/posts/post';
 import { postSchema } from '@domain/posts/post-schema';
+import { parseDocument } from '@infrastructure/firebase/parse-document';
 import { timestampMsSchema } from '@infrastructure/firebase/timestamp-schema';
 import type { DocumentSnapshot } from 'firebase/firestore';
 import * as v from 'valibot';
@@ -10,16 +11,14 @@ const postDocumentSchema = v.object({
   updatedAt: timestampMsSchema,
 });
 
-const photoFilesSchema = v.array(v.object({ fileId: v.string() }));
+const photoFilesSchema = v.object({ photos: v.array(v.object({ fileId: v.string() })) });
 
 /** Returns `null` for a missing or malformed document. */
 export function parsePost(snapshot: DocumentSnapshot): Post | null {
-  const post = v.safeParse(postDocumentSchema, { ...snapshot.data(), id: snapshot.id });
-  return post.success ? post.output : null;
+  return parseDocument(postDocumentSchema, snapshot);
 }
 
 /** Reads only `photos`, so it also works for a post that `parsePost` rejects. Returns `null` if that field is malformed. */
 export function parseFileIds(snapshot: DocumentSnapshot): string[] | null {
-  const photos = v.safeParse(photoFilesSchema, snapshot.get('photos'));
-  return photos.success ? photos.output.map((photo) => photo.fileId) : null;
+  return parseDocument(photoFilesSchema, snapshot)?.photos.map((photo) => photo.fileId) ?? null;
 }
