@@ -1,3 +1,4 @@
+import { createOptionalTextSchema } from '@core/optional-text';
 import * as v from 'valibot';
 import type { Dish } from '../dishes/dish';
 import { MOOD_KEYS, type MoodKey } from '../dishes/mood';
@@ -40,12 +41,7 @@ export const cookEntrySchema = v.object({
   isDeleted: v.boolean(),
 }) satisfies v.GenericSchema<CookEntry>;
 
-const noteSchema = v.pipe(
-  v.string(),
-  v.trim(),
-  v.maxLength(MAX_NOTE_LENGTH),
-  v.transform((note) => (note === '' ? null : note)),
-);
+const noteSchema = createOptionalTextSchema(MAX_NOTE_LENGTH);
 
 /** Validates the user's input, trims the note and turns a blank one into `null`. */
 export function createCookDetailsSchema(maximumDate: LocalDate): v.GenericSchema<CookDetails> {

@@ -1,3 +1,4 @@
+import { createOptionalTextSchema } from '@core/optional-text';
 import * as v from 'valibot';
 import { MAX_REPORT_COMMENT_LENGTH, REPORT_REASONS } from './report';
 
@@ -11,12 +12,7 @@ export const EMPTY_REPORT_DRAFT: ReportDraft = { reason: null, comment: '' };
 /** Validates a `ReportDraft`. */
 export const reportContentSchema = v.object({
   reason: v.picklist(REPORT_REASONS),
-  comment: v.pipe(
-    v.string(),
-    v.trim(),
-    v.maxLength(MAX_REPORT_COMMENT_LENGTH),
-    v.transform((comment) => (comment === '' ? null : comment)),
-  ),
+  comment: createOptionalTextSchema(MAX_REPORT_COMMENT_LENGTH),
 });
 
 export type ReportContent = Readonly<v.InferOutput<typeof reportContentSchema>>;
