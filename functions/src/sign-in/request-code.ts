@@ -33,7 +33,6 @@ export async function requestCode(
   await consumeRateLimits(dependencies, [...getAddressLimitKeys(address), ...getSharedLimitKeys(address, request)]);
 
   const code = generateDigits(SIGN_IN_CODE_LENGTH);
-  await storeCode(dependencies, address, code);
   try {
     await sendCode(dependencies, address, code);
   } catch (error) {
@@ -42,6 +41,8 @@ export async function requestCode(
     await refundRateLimits(dependencies, getAddressLimitKeys(address));
     throw createRefusal('delivery_failed');
   }
+  // After the delivery, so that a failed resend leaves the previous code valid.
+  await storeCode(dependencies, address, code);
   return { resendAfterSeconds: dependencies.rateLimits.codeResend.windowSeconds };
 }
 

@@ -67,6 +67,18 @@ describe('a failed delivery', () => {
 
     await expect(client.requestCode(EMAIL_ADDRESS)).resolves.toEqual(ACCEPTED);
   });
+
+  it.each([
+    ['mailSender', EMAIL_ADDRESS],
+    ['smsSender', PHONE_NUMBER],
+  ] as const)('by %s leaves the previous code valid', async (senderName, address) => {
+    const client = createSignInClient();
+    await client.requestCode(address);
+    jest.spyOn(client.server[senderName], 'send').mockRejectedValue(new Error('Connection refused'));
+    await expect(client.resendCode(address)).rejects.toThrow();
+
+    await expect(client.verifyCode(address, client.getLastCode())).resolves.toHaveProperty('token');
+  });
 });
 
 describe('the resend interval', () => {
