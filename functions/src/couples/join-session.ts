@@ -57,7 +57,8 @@ async function joinByCode(
 
   if (!isSessionLive(session, nowMs)) {
     // When two hosts enter each other's code, the first join ends one session and both continue in the other.
-    if (previousSession?.guestId === session.hostId && isSessionLive(previousSession, nowMs)) return previousSession.id;
+    const isMutualJoin = previousSession?.hostId === guest.userId && previousSession.guestId === session.hostId;
+    if (isMutualJoin && isSessionLive(previousSession, nowMs)) return previousSession.id;
     throw createRefusal('code_not_found');
   }
   if (session.hostId === guest.userId) throw createRefusal('own_code');

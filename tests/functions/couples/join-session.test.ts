@@ -71,6 +71,13 @@ describe('a refused join', () => {
     await expect(server.joinSession('guest', code)).rejects.toMatchObject(CODE_NOT_FOUND);
   });
 
+  it("answers code_not_found for the caller's own ended session while the caller is a guest in another", async () => {
+    const endedSession = await server.createSession('guest');
+    await server.joinSession('guest', code);
+
+    await expect(server.joinSession('guest', endedSession.code)).rejects.toMatchObject(CODE_NOT_FOUND);
+  });
+
   it('answers own_code to the host and changes nothing', async () => {
     const expectedSession = await server.readSession(sessionId);
 
