@@ -1,4 +1,3 @@
-import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
 import type { CallableRequest } from 'firebase-functions/https';
 
 import { deleteSessionsOfUser } from '../couples/delete-sessions';
@@ -8,15 +7,16 @@ import { parseArguments } from '../shared/parse-arguments';
 import { deleteRateLimits } from '../shared/rate-limiter';
 import type { ServerContext } from '../shared/server-context';
 import { getProfileReference } from '../shared/user-profile';
+import { deleteAuthUserIfExists } from '../sign-in/auth-users';
 import { deleteSignInRecords } from '../sign-in/delete-sign-in-records';
-import { NO_ARGUMENTS_SCHEMA } from './no-arguments-schema';
+import { noArgumentsSchema } from './no-arguments-schema';
 import { queryOwnedDocuments } from './owned-documents';
 
 /** Deletes everything stored about the caller. It needs no profile, so a call that failed midway can be repeated. */
 export async function deleteAccount(context: ServerContext, request: CallableRequest<unknown>): Promise<void> {
   const { auth, firestore } = context;
   const userId = requireUserId(request);
-  parseArguments(NO_ARGUMENTS_SCHEMA, request.data);
+  parseArguments(noArgumentsSchema, request.data);
 
   // First, because without a profile the rules and the other callables accept no new data from this user.
   await getProfileReference(firestore, userId).delete();
@@ -32,13 +32,4 @@ export async function deleteAccount(context: ServerContext, request: CallableReq
 
   // Last, because a retry needs a token that can still be refreshed.
   await deleteAuthUserIfExists(auth, userId);
-}
-
-async function deleteAuthUserIfExists(auth: Auth, userId: string): Promise<void> {
-  try {
-    await auth.deleteUser(userId);
-  } catch (error) {
-    const isAlreadyDeleted = error instanceof FirebaseAuthError && error.code === 'auth/user-not-found';
-    if (!isAlreadyDeleted) throw error;
-  }
 }

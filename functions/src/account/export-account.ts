@@ -6,7 +6,8 @@ import { requireCaller } from '../shared/caller';
 import { parseArguments } from '../shared/parse-arguments';
 import type { ServerContext } from '../shared/server-context';
 import { getProfileReference } from '../shared/user-profile';
-import { NO_ARGUMENTS_SCHEMA } from './no-arguments-schema';
+import { getSignInAddress } from '../sign-in/auth-users';
+import { noArgumentsSchema } from './no-arguments-schema';
 import { queryOwnedDocuments } from './owned-documents';
 
 type JsonObject = Record<string, unknown>;
@@ -18,7 +19,7 @@ type JsonObject = Record<string, unknown>;
 export async function exportAccount(context: ServerContext, request: CallableRequest<unknown>): Promise<JsonObject> {
   const { auth, firestore } = context;
   const { userId } = await requireCaller(context, request);
-  parseArguments(NO_ARGUMENTS_SCHEMA, request.data);
+  parseArguments(noArgumentsSchema, request.data);
 
   const [authUser, profile, ownedDocuments, sessions] = await Promise.all([
     auth.getUser(userId),
@@ -29,7 +30,7 @@ export async function exportAccount(context: ServerContext, request: CallableReq
   const { lastSignInTime } = authUser.metadata;
   return {
     exportedAt: new Date(context.getCurrentTimeMs()).toISOString(),
-    signInAddress: authUser.email ?? authUser.phoneNumber,
+    signInAddress: getSignInAddress(authUser),
     lastSignInAt: lastSignInTime ? new Date(lastSignInTime).toISOString() : null,
     profile: exportDocument(profile),
     ...ownedDocuments,

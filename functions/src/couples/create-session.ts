@@ -14,12 +14,12 @@ import { createRefusal } from '../shared/refusal';
 import type { ServerContext } from '../shared/server-context';
 import { endSession } from './end-session';
 import { readLatestSession, setLatestSession } from './latest-session';
-import { DISH_IDS_SCHEMA } from './session-arguments';
+import { dishIdsSchema } from './session-arguments';
 import { findFreeCode, reserveCodeUntil } from './session-codes';
 import { getSessionCollection } from './session-store';
 
 const DECK_SEED_COUNT = 2 ** 32;
-const ARGUMENTS_SCHEMA = v.object({ moodFilter: v.nullable(v.picklist(MOOD_KEYS)), dishIds: DISH_IDS_SCHEMA });
+const argumentsSchema = v.object({ moodFilter: v.nullable(v.picklist(MOOD_KEYS)), dishIds: dishIdsSchema });
 
 interface CreateSessionResponse {
   readonly sessionId: string;
@@ -33,7 +33,7 @@ export async function createSession(
 ): Promise<CreateSessionResponse> {
   const { firestore } = context;
   const host = await requireCaller(context, request);
-  const { moodFilter, dishIds } = parseArguments(ARGUMENTS_SCHEMA, request.data);
+  const { moodFilter, dishIds } = parseArguments(argumentsSchema, request.data);
   if (dishIds.length === 0) throw createRefusal('no_common_dishes');
   await consumeRateLimits(context, [{ name: 'sessionsPerUser', subject: host.userId }]);
 

@@ -12,13 +12,13 @@ import { createRefusal } from '../shared/refusal';
 import type { ServerContext } from '../shared/server-context';
 import { endSession } from './end-session';
 import { readLatestSession, setLatestSession } from './latest-session';
-import { DISH_IDS_SCHEMA } from './session-arguments';
+import { dishIdsSchema } from './session-arguments';
 import { getCodeReference, reserveCodeUntil } from './session-codes';
 import { getSessionCollection, readLinkedSession } from './session-store';
 
-const ARGUMENTS_SCHEMA = v.object({
+const argumentsSchema = v.object({
   code: v.pipe(v.string(), v.digits(), v.length(SESSION_CODE_LENGTH)),
-  dishIds: DISH_IDS_SCHEMA,
+  dishIds: dishIdsSchema,
 });
 
 interface JoinSessionResponse {
@@ -31,7 +31,7 @@ export async function joinSession(
   request: CallableRequest<unknown>,
 ): Promise<JoinSessionResponse> {
   const guest = await requireCaller(context, request);
-  const joinArguments = parseArguments(ARGUMENTS_SCHEMA, request.data);
+  const joinArguments = parseArguments(argumentsSchema, request.data);
 
   // Counted before the attempt, so that parallel guesses cannot exceed the limit.
   const limitKeys: RateLimitKey[] = [{ name: 'failedJoinsPerUser', subject: guest.userId }];
@@ -47,7 +47,7 @@ async function joinByCode(
   context: ServerContext,
   transaction: Transaction,
   guest: Caller,
-  { code, dishIds }: v.InferOutput<typeof ARGUMENTS_SCHEMA>,
+  { code, dishIds }: v.InferOutput<typeof argumentsSchema>,
 ): Promise<string> {
   const { firestore } = context;
   const session = await readLinkedSession(transaction, getCodeReference(firestore, code));

@@ -7,14 +7,15 @@ import { parseArguments } from '../shared/parse-arguments';
 import { createRefusal } from '../shared/refusal';
 import type { ServerContext } from '../shared/server-context';
 import { findFirstMatchedDishId } from './first-match';
-import { SESSION_ID_ARGUMENTS_SCHEMA } from './session-arguments';
-import { getSessionCollection, queryLikes, requireOwnSession } from './session-store';
+import { requireOwnSession } from './require-own-session';
+import { sessionIdArgumentsSchema } from './session-arguments';
+import { getSessionCollection, queryLikes } from './session-store';
 
 /** Returns a matched session to `active`. */
 export async function resumeSession(context: ServerContext, request: CallableRequest<unknown>): Promise<void> {
   const { firestore } = context;
   const { userId } = await requireCaller(context, request);
-  const { sessionId } = parseArguments(SESSION_ID_ARGUMENTS_SCHEMA, request.data);
+  const { sessionId } = parseArguments(sessionIdArgumentsSchema, request.data);
 
   await firestore.runTransaction(async (transaction) => {
     const session = await requireOwnSession(firestore, transaction, sessionId, userId);

@@ -3,13 +3,13 @@ import * as v from 'valibot';
 import { MAX_SESSION_DISH_COUNT } from '@domain/couples/session';
 import { MAX_DISH_ID_LENGTH } from '@domain/dishes/dish-id';
 
-import { DOCUMENT_ID_SCHEMA } from '../shared/document-id-schema';
+import { documentIdSchema } from '../shared/document-id-schema';
 
 /** Not checked against the catalogue: the phones may run a newer version than the server. */
-export const DISH_IDS_SCHEMA = v.pipe(
-  v.array(v.pipe(DOCUMENT_ID_SCHEMA, v.maxLength(MAX_DISH_ID_LENGTH))),
+export const dishIdsSchema = v.pipe(
+  v.array(v.pipe(documentIdSchema, v.maxLength(MAX_DISH_ID_LENGTH))),
   v.maxLength(MAX_SESSION_DISH_COUNT),
   v.transform((dishIds) => [...new Set(dishIds)]),
 );
 
-export const SESSION_ID_ARGUMENTS_SCHEMA = v.object({ sessionId: DOCUMENT_ID_SCHEMA });
+export const sessionIdArgumentsSchema = v.object({ sessionId: documentIdSchema });

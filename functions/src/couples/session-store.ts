@@ -12,8 +12,6 @@ import {
 import type { CoupleSession } from '@domain/couples/session';
 import type { Swipe } from '@domain/couples/swipe';
 
-import { createRefusal } from '../shared/refusal';
-
 interface SessionDocument extends Omit<CoupleSession, 'id' | 'createdAt' | 'expiresAt'> {
   readonly createdAt: Timestamp;
   readonly expiresAt: Timestamp;
@@ -69,17 +67,4 @@ export async function readLinkedSession(
   const link = (await transaction.get(linkReference)).data();
   if (!link) return undefined;
   return (await transaction.get(getSessionCollection(linkReference.firestore).doc(link.sessionId))).data();
-}
-
-/** Returns the session. Refuses with `session_expired` if it was deleted, and `forbidden` if `userId` is no partner. */
-export async function requireOwnSession(
-  firestore: Firestore,
-  transaction: Transaction,
-  sessionId: string,
-  userId: string,
-): Promise<CoupleSession> {
-  const session = (await transaction.get(getSessionCollection(firestore).doc(sessionId))).data();
-  if (!session) throw createRefusal('session_expired');
-  if (session.hostId !== userId && session.guestId !== userId) throw createRefusal('forbidden');
-  return session;
 }

@@ -5,14 +5,14 @@ import { MODERATION_ACTIONS, type ModerationAction } from '@domain/moderation/re
 import { INITIAL_MODERATION_STATE, type PostModerationState } from '@domain/posts/post';
 
 import { getPostReference } from '../posts/post-store';
-import { DOCUMENT_ID_SCHEMA } from '../shared/document-id-schema';
+import { documentIdSchema } from '../shared/document-id-schema';
 import { parseArguments } from '../shared/parse-arguments';
 import { createRefusal } from '../shared/refusal';
 import type { ServerContext } from '../shared/server-context';
 import { queryOpenReportsOfPost } from './report-store';
 import { requireModerator } from './require-moderator';
 
-const ARGUMENTS_SCHEMA = v.object({ postId: DOCUMENT_ID_SCHEMA, action: v.picklist(MODERATION_ACTIONS) });
+const argumentsSchema = v.object({ postId: documentIdSchema, action: v.picklist(MODERATION_ACTIONS) });
 
 const STATE_BY_ACTION: Record<ModerationAction, PostModerationState> = {
   hide: { status: 'hidden', hiddenReason: 'moderator', reportCount: 0 },
@@ -23,7 +23,7 @@ const STATE_BY_ACTION: Record<ModerationAction, PostModerationState> = {
 export async function moderatePost(context: ServerContext, request: CallableRequest<unknown>): Promise<void> {
   const { firestore } = context;
   await requireModerator(context, request);
-  const { postId, action } = parseArguments(ARGUMENTS_SCHEMA, request.data);
+  const { postId, action } = parseArguments(argumentsSchema, request.data);
 
   await firestore.runTransaction(async (transaction) => {
     const post = await transaction.get(getPostReference(firestore, postId));

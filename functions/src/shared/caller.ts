@@ -9,7 +9,6 @@ export interface Caller {
   readonly displayName: string;
   /** True only with both the token's claim and the profile's field: a token outlives a revoked role. */
   readonly isModerator: boolean;
-  readonly isSuspended: boolean;
 }
 
 /** Returns the user id on the request's token, whether or not that user still has a profile. */
@@ -27,6 +26,5 @@ export async function requireCaller(context: ServerContext, request: CallableReq
     userId,
     displayName: profile.displayName,
     isModerator: profile.isModerator && request.auth?.token.moderator === true,
-    isSuspended: profile.isSuspended,
   };
 }

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 const MAX_ATTEMPT_COUNT = 50;
 
-const WRITE_CONFLICT_SCHEMA = v.object({
+const writeConflictSchema = v.object({
   code: v.picklist([
     GrpcStatus.FAILED_PRECONDITION,
     GrpcStatus.ALREADY_EXISTS,
@@ -29,7 +29,7 @@ export async function compareAndSwap<Data extends DocumentData>(
       else await reference.create(next);
       return next;
     } catch (error) {
-      if (!v.is(WRITE_CONFLICT_SCHEMA, error) || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+      if (!v.is(writeConflictSchema, error) || attemptCount === MAX_ATTEMPT_COUNT) throw error;
     }
   }
 }

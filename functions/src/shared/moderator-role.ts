@@ -1,7 +1,7 @@
 import type { ServerContext } from './server-context';
 import { getProfileReference } from './user-profile';
 
-/** Writes both halves of the role. The claim is first, because the app refreshes its token when the field changes. */
+/** Sets the `moderator` claim and then `isModerator`, because the app refreshes its token when that field changes. */
 export async function setModeratorRole(
   { auth, firestore }: ServerContext,
   userId: string,

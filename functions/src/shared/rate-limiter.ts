@@ -8,7 +8,7 @@ import type { ServerContext } from './server-context';
 
 export interface RateLimitKey {
   readonly name: RateLimitName;
-  /** Whose requests are counted: a user id, a sign-in address or an IP address. */
+  /** Whose requests are counted: a user id, a sign-in address, a client network or `global`. */
   readonly subject: string;
 }
 

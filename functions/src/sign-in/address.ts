@@ -6,7 +6,7 @@ import { createRefusal } from '../shared/refusal';
 
 const DEFAULT_COUNTRY = 'BG';
 const MAX_EMAIL_LENGTH = 254;
-const EMAIL_SCHEMA = v.pipe(v.string(), v.maxLength(MAX_EMAIL_LENGTH), v.email());
+const emailSchema = v.pipe(v.string(), v.maxLength(MAX_EMAIL_LENGTH), v.email());
 
 /** A sign-in address. `value` is canonical: a lower-case e-mail address, or a mobile number in E.164 format. */
 export type Address =
@@ -24,7 +24,7 @@ export function parseAddress(input: string): Address {
 }
 
 function parseEmailAddress(input: string): Address {
-  if (!v.is(EMAIL_SCHEMA, input)) throw createRefusal('invalid_address', { cause: 'malformed' });
+  if (!v.is(emailSchema, input)) throw createRefusal('invalid_address', { cause: 'malformed' });
   return { kind: 'email', value: input };
 }
 

@@ -1,4 +1,4 @@
-import type { Auth, CreateRequest, UserRecord } from 'firebase-admin/auth';
+import { FirebaseAuthError, type Auth, type CreateRequest, type UserRecord } from 'firebase-admin/auth';
 
 import type { Address } from './address';
 
@@ -17,4 +17,17 @@ export function createAuthUser(
   const addressProperties =
     address.kind === 'email' ? { email: address.value, emailVerified: true } : { phoneNumber: address.value };
   return auth.createUser({ ...options, ...addressProperties });
+}
+
+export function getSignInAddress(user: UserRecord): string | undefined {
+  return user.email ?? user.phoneNumber;
+}
+
+export async function deleteAuthUserIfExists(auth: Auth, userId: string): Promise<void> {
+  try {
+    await auth.deleteUser(userId);
+  } catch (error) {
+    const isAlreadyDeleted = error instanceof FirebaseAuthError && error.code === 'auth/user-not-found';
+    if (!isAlreadyDeleted) throw error;
+  }
 }

@@ -14,7 +14,7 @@ import { buildCodeMail, buildCodeSms } from './code-messages';
 import { assertAddressUnlocked, storeCode } from './code-store';
 import type { SignInDependencies } from './sign-in-dependencies';
 
-const ARGUMENTS_SCHEMA = v.object({ address: v.string() });
+const argumentsSchema = v.object({ address: v.string() });
 
 interface RequestCodeResponse {
   readonly resendAfterSeconds: number;
@@ -25,7 +25,7 @@ export async function requestCode(
   dependencies: SignInDependencies,
   request: CallableRequest<unknown>,
 ): Promise<RequestCodeResponse> {
-  const address = parseAddress(parseArguments(ARGUMENTS_SCHEMA, request.data).address);
+  const address = parseAddress(parseArguments(argumentsSchema, request.data).address);
   if (address.kind === 'phone' && !dependencies.getSmsCountries().includes(address.country)) {
     throw createRefusal('invalid_address', { cause: 'unsupported_country' });
   }

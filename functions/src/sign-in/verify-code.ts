@@ -11,7 +11,7 @@ import { consumeCode } from './code-store';
 import { generateDisplayName } from './default-display-name';
 import type { SignInDependencies } from './sign-in-dependencies';
 
-const ARGUMENTS_SCHEMA = v.object({
+const argumentsSchema = v.object({
   address: v.string(),
   code: v.pipe(v.string(), v.transform(normalizeSignInCode), v.length(SIGN_IN_CODE_LENGTH)),
 });
@@ -28,7 +28,7 @@ export async function verifyCode(
   request: CallableRequest<unknown>,
 ): Promise<VerifyCodeResponse> {
   const { auth, firestore } = dependencies;
-  const { address: addressInput, code } = parseArguments(ARGUMENTS_SCHEMA, request.data);
+  const { address: addressInput, code } = parseArguments(argumentsSchema, request.data);
   const address = parseAddress(addressInput);
   await consumeCode(dependencies, address, code);
 
