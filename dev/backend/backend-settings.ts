@@ -1,10 +1,7 @@
 // The app's dev entry imports this module, so it must not import Node modules.
-import { FUNCTION_OPTIONS } from '../../functions/src/shared/function-options';
 
 /** The `demo-` prefix makes the Firebase CLI and SDKs use the emulators only. */
 export const DEV_PROJECT_ID = 'demo-hapka';
-
-export const FUNCTIONS_REGION = FUNCTION_OPTIONS.region;
 
 export const LOOPBACK_HOST = '127.0.0.1';
 

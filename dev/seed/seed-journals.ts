@@ -1,11 +1,10 @@
+import { getDish } from '@domain/dishes/get-dish';
+import type { CookEntry } from '@domain/journal/cook-entry';
+import { addDays, toLocalDate } from '@domain/platform/local-date';
+import { millisecondsInDay } from 'date-fns/constants';
 import { Timestamp } from 'firebase-admin/firestore';
 import type { ServerContext } from '../../functions/src/shared/server-context';
-import { getDish } from '../../src/domain/dishes/get-dish';
-import type { CookEntry } from '../../src/domain/journal/cook-entry';
-import { addDays, toLocalDate } from '../../src/domain/platform/local-date';
 import { TEST_LOGINS } from './test-logins';
-
-const MS_PER_DAY = 86_400_000;
 
 /** `mood` defaults to the dish's first, and `ageDays` to 0, which is today. */
 export interface SeedEntry extends Partial<Pick<CookEntry, 'mood' | 'note' | 'rating'>> {
@@ -63,7 +62,7 @@ export async function seedJournal(
   const timeMs = Date.now();
   const batch = firestore.batch();
   for (const [index, { dishId, ageDays = 0, mood, note = null, rating = null }] of seedEntries.entries()) {
-    const createdAt = timeMs - ageDays * MS_PER_DAY - index;
+    const createdAt = timeMs - ageDays * millisecondsInDay - index;
     const fields: Omit<CookEntry, 'id'> = {
       userId,
       dishId,

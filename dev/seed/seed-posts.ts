@@ -4,6 +4,7 @@ import { getDish } from '@domain/dishes/get-dish';
 import { buildPhotoFileId } from '@domain/posts/media-store';
 import { INITIAL_MODERATION_STATE, type PostContent } from '@domain/posts/post';
 import { getSavedRecipeId } from '@domain/saved-recipes/saved-recipe';
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { DocumentData } from 'firebase-admin/firestore';
 import type { ServerContext } from '../../functions/src/shared/server-context';
 import { buildDishImageUrl } from '../media/media-url';
@@ -12,7 +13,7 @@ import { TEST_LOGINS } from './test-logins';
 
 const DISH_IMAGE_SIZE_PX = 900;
 /** The age of a post is this interval times the square of its number: from 25 minutes to about two weeks. */
-const AGE_INTERVAL_MS = 25 * 60_000;
+const AGE_INTERVAL_MS = 25 * millisecondsInMinute;
 const SAVED_DISH_IDS = ['banitsa', 'shakshuka', 'spaghetti-carbonara'];
 
 export function getSeedPostId(dishId: string): string {

@@ -1,4 +1,5 @@
 import { AUTO_HIDE_REPORT_COUNT, getReportId, type ReportReason } from '@domain/moderation/report';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { ServerContext } from '../../functions/src/shared/server-context';
 import type { SamplePost } from './sample-posts';
 import { buildPostDocument, getSeedPostId } from './seed-posts';
@@ -9,8 +10,8 @@ interface ReportedSamplePost extends SamplePost {
   readonly reports: readonly [reporter: keyof typeof TEST_LOGINS, reason: ReportReason, comment: string | null][];
 }
 
-const POST_AGE_MS = 9 * 3_600_000;
-const REPORT_INTERVAL_MS = 50 * 60_000;
+const POST_AGE_MS = 9 * millisecondsInHour;
+const REPORT_INTERVAL_MS = 50 * millisecondsInMinute;
 
 /** The first is hidden by its reports. One more report, such as Мира's, hides the second. */
 const REPORTED_POSTS: readonly ReportedSamplePost[] = [

@@ -4,16 +4,18 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth, signInWithCustomToken } from 'firebase/auth';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 
+import { FUNCTIONS_REGION } from '@core/functions-region';
+
 import { readBackendVariable } from '../../../dev/backend/backend-environment';
 import { getBackendAddresses } from '../../support/backend/backend-addresses';
 import { extractSignInCode, receiveMessage, receiveSignInCode } from '../../support/backend/inbox';
 import { createTestUser } from '../../support/backend/test-users';
 import { createUniqueEmailAddress, createUniquePhoneNumber } from '../../support/backend/unique-addresses';
 
-const { projectId, region, host, ports } = getBackendAddresses();
+const { projectId, host, ports } = getBackendAddresses();
 const app = initializeApp({ projectId, apiKey: 'test-api-key' });
 const auth = getAuth(app);
-const functions = getFunctions(app, region);
+const functions = getFunctions(app, FUNCTIONS_REGION);
 connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
 connectFunctionsEmulator(functions, host, ports.functions);
 

@@ -1,14 +1,8 @@
 import { readBackendVariable } from '../../../dev/backend/backend-environment';
-import {
-  DEV_PROJECT_ID,
-  FUNCTIONS_REGION,
-  LOOPBACK_HOST,
-  type BackendPorts,
-} from '../../../dev/backend/backend-settings';
+import { DEV_PROJECT_ID, LOOPBACK_HOST, type BackendPorts } from '../../../dev/backend/backend-settings';
 
 interface BackendAddresses {
   readonly projectId: string;
-  readonly region: string;
   readonly host: string;
   readonly ports: BackendPorts;
 }
@@ -19,7 +13,6 @@ const parsePort = (address: string): number => Number(address.split(':').at(-1))
 export function getBackendAddresses(): BackendAddresses {
   return {
     projectId: DEV_PROJECT_ID,
-    region: FUNCTIONS_REGION,
     host: LOOPBACK_HOST,
     ports: {
       auth: parsePort(readBackendVariable('FIREBASE_AUTH_EMULATOR_HOST')),
