@@ -1,10 +1,9 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { ScheduledEvent } from 'firebase-functions/scheduler';
 
 import { findDocumentPathsContaining } from '../support/backend/scan-database';
-import { createCouplesServer, MINUTE_MS, type CouplesServer } from './couples/couples-server';
+import { createCouplesServer, type CouplesServer } from './couples/couples-server';
 import { listDocumentIds, writeSwipe } from './support/documents';
-
-const HOUR_MS = 60 * MINUTE_MS;
 
 let server: CouplesServer;
 
@@ -28,7 +27,7 @@ it.each(['sessionCodes', 'latestSessions', 'signInCodes', 'rateLimits'])(
 
 it('keeps a session for a day after its expiry', async () => {
   const { sessionId } = await server.createJoinedSession();
-  server.advanceClock(26 * HOUR_MS - 1);
+  server.advanceClock(26 * millisecondsInHour - 1);
 
   await runSchedule();
 
@@ -39,7 +38,7 @@ it('deletes a session with its swipes, heartbeats and code a day after its expir
   const { sessionId } = await server.createJoinedSession();
   await writeSwipe(server.firestore, sessionId, 'host', 'musaka');
   await server.firestore.doc(`sessions/${sessionId}/presence/guest`).set({ swipeCount: 0 });
-  server.advanceClock(26 * HOUR_MS);
+  server.advanceClock(26 * millisecondsInHour);
 
   await runSchedule();
 

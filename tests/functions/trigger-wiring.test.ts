@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import type { DocumentData } from 'firebase-admin/firestore';
 
 import { getAdmin } from '../support/backend/admin';
+import { createTestPost, createTestSavedRecipe } from '../support/backend/test-posts';
+import { createTestReport } from '../support/backend/test-reports';
 import { createTestUser } from '../support/backend/test-users';
-import { writePost, writeReport, writeSavedRecipe, writeSwipe } from './support/documents';
+import { writeSwipe } from './support/documents';
 
 // The Functions emulator serves this project and other test files share it, so every id is unique.
 const { firestore } = getAdmin();
@@ -36,18 +36,16 @@ it('runs recordFirstMatch when a skip becomes the second like', async () => {
 });
 
 it('runs recountReports when a post is reported', async () => {
-  const postId = randomUUID();
-  await writePost(firestore, postId);
+  const { id: postId } = await createTestPost();
 
-  await writeReport(firestore, postId, 'reporter');
+  await createTestReport(postId);
 
   expect(await waitForDocument(`posts/${postId}`, (data) => data?.reportCount !== 0)).toMatchObject({ reportCount: 1 });
 });
 
 it('runs cleanUpDeletedPost when a post is deleted', async () => {
-  const postId = randomUUID();
-  await writePost(firestore, postId);
-  await writeSavedRecipe(firestore, 'reader', postId);
+  const { id: postId } = await createTestPost();
+  await createTestSavedRecipe('reader', postId);
 
   await firestore.doc(`posts/${postId}`).delete();
 
@@ -55,9 +53,8 @@ it('runs cleanUpDeletedPost when a post is deleted', async () => {
 });
 
 it('runs copyAuthorName when a display name changes', async () => {
-  const postId = randomUUID();
   const { userId } = await createTestUser({ displayName: 'Мира' });
-  await writePost(firestore, postId, { authorId: userId, authorName: 'Мира' });
+  const { id: postId } = await createTestPost({ authorId: userId, authorName: 'Мира' });
 
   await firestore.doc(`users/${userId}`).update({ displayName: 'Мирела' });
 

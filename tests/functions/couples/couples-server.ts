@@ -2,8 +2,6 @@ import { createProfile } from '../../../functions/src/shared/user-profile';
 import { callFunction, createInProcessServer } from '../../support/backend/in-process-server';
 import { readDocument } from '../support/documents';
 
-export const MINUTE_MS = 60_000;
-
 const DISH_IDS = ['banitsa', 'musaka', 'tarator'];
 const DISPLAY_NAME_BY_USER_ID = { host: 'Мира', guest: 'Иво', third: 'Деси' };
 

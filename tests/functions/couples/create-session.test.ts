@@ -1,8 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { DISHES } from '@domain/dishes/catalogue/dishes';
 
-import { createCouplesServer, MINUTE_MS, type CouplesServer } from './couples-server';
+import { createCouplesServer, type CouplesServer } from './couples-server';
 
 let server: CouplesServer;
 
@@ -30,7 +31,7 @@ it('stores a waiting session that expires after 30 minutes', async () => {
     matchedDishId: null,
     leftByUserId: null,
     createdAt: Timestamp.fromMillis(server.getCurrentTimeMs()),
-    expiresAt: Timestamp.fromMillis(server.getCurrentTimeMs() + 30 * MINUTE_MS),
+    expiresAt: Timestamp.fromMillis(server.getCurrentTimeMs() + 30 * millisecondsInMinute),
   });
 });
 

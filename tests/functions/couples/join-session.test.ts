@@ -1,6 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { createCouplesServer, MINUTE_MS, type CouplesServer } from './couples-server';
+import { createCouplesServer, type CouplesServer } from './couples-server';
 
 const CODE_NOT_FOUND = { details: { reason: 'code_not_found' } };
 
@@ -29,8 +30,8 @@ describe('a successful join', () => {
   });
 
   it('moves the expiry to 2 hours after the creation', async () => {
-    const expiresAt = Timestamp.fromMillis(server.getCurrentTimeMs() + 120 * MINUTE_MS);
-    server.advanceClock(30 * MINUTE_MS - 1);
+    const expiresAt = Timestamp.fromMillis(server.getCurrentTimeMs() + 120 * millisecondsInMinute);
+    server.advanceClock(30 * millisecondsInMinute - 1);
 
     await server.joinSession('guest', code);
 
@@ -60,7 +61,7 @@ describe('a refused join', () => {
   });
 
   it('answers code_not_found after 30 minutes of waiting', async () => {
-    server.advanceClock(30 * MINUTE_MS);
+    server.advanceClock(30 * millisecondsInMinute);
 
     await expect(server.joinSession('guest', code)).rejects.toMatchObject(CODE_NOT_FOUND);
   });
@@ -147,7 +148,7 @@ describe('the rate limit', () => {
 
   it('ends after 10 minutes', async () => {
     await guessCodes(10);
-    server.advanceClock(10 * MINUTE_MS);
+    server.advanceClock(10 * millisecondsInMinute);
 
     expect(await server.joinSession('guest', code)).toEqual({ sessionId });
   });

@@ -1,4 +1,6 @@
-import { createCouplesServer, MINUTE_MS, type CouplesServer } from './couples-server';
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import { createCouplesServer, type CouplesServer } from './couples-server';
 
 let server: CouplesServer;
 let sessionId: string;
@@ -23,7 +25,7 @@ it('keeps the partner who left first when the other leaves too', async () => {
 });
 
 it('records a timeout when the session had already run out of time', async () => {
-  server.advanceClock(120 * MINUTE_MS);
+  server.advanceClock(120 * millisecondsInMinute);
 
   await server.leaveSession('host', sessionId);
 

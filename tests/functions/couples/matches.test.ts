@@ -1,6 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { writeSwipe } from '../support/documents';
 import { deliverEvent } from '../support/trigger-events';
-import { createCouplesServer, MINUTE_MS, type CouplesServer } from './couples-server';
+import { createCouplesServer, type CouplesServer } from './couples-server';
 
 const SESSION_EXPIRED = { details: { reason: 'session_expired' } };
 
@@ -102,7 +104,7 @@ describe('resumeSession', () => {
   });
 
   it('answers session_expired after 2 hours', async () => {
-    server.advanceClock(120 * MINUTE_MS);
+    server.advanceClock(120 * millisecondsInMinute);
 
     await expect(server.resumeSession('host', sessionId)).rejects.toMatchObject(SESSION_EXPIRED);
   });

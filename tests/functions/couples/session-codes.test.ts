@@ -1,6 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { generateDigits } from '../../../functions/src/shared/generate-digits';
 import { callFunction } from '../../support/backend/in-process-server';
-import { createCouplesServer, MINUTE_MS, type CouplesServer } from './couples-server';
+import { createCouplesServer, type CouplesServer } from './couples-server';
 
 // Every candidate is the same code, which forces the collision that chance would rarely produce.
 jest.mock('../../../functions/src/shared/generate-digits', () => ({ generateDigits: jest.fn(() => '0042') }));
@@ -37,14 +39,14 @@ it('gives a code to only one of two simultaneous hosts', async () => {
 
 it("keeps a joined session's code reserved beyond 30 minutes", async () => {
   await server.createJoinedSession();
-  server.advanceClock(119 * MINUTE_MS);
+  server.advanceClock(119 * millisecondsInMinute);
 
   await expect(server.createSession('third')).rejects.toMatchObject(NO_CODE_AVAILABLE);
 });
 
 it('reuses the code of a session that timed out', async () => {
   await server.createSession('host');
-  server.advanceClock(30 * MINUTE_MS);
+  server.advanceClock(30 * millisecondsInMinute);
 
   expect((await server.createSession('third')).code).toBe('0042');
 });
@@ -62,7 +64,7 @@ describe('a reused code', () => {
 
   beforeEach(async () => {
     oldSessionId = (await server.createSession('host')).sessionId;
-    server.advanceClock(30 * MINUTE_MS);
+    server.advanceClock(30 * millisecondsInMinute);
     newSessionId = (await server.createSession('third')).sessionId;
   });
 

@@ -1,6 +1,8 @@
 import { callFunction, createInProcessServer, type InProcessServer } from '../../support/backend/in-process-server';
+import { createTestPost } from '../../support/backend/test-posts';
+import { createTestReport } from '../../support/backend/test-reports';
 import { createTestUser, type TestUser } from '../../support/backend/test-users';
-import { readDocument, writePost, writeReport } from '../support/documents';
+import { readDocument } from '../support/documents';
 import { deliverEvent } from '../support/trigger-events';
 
 let server: InProcessServer;
@@ -9,7 +11,7 @@ let moderator: TestUser;
 beforeEach(async () => {
   server = createInProcessServer();
   moderator = await createTestUser({ isModerator: true }, server);
-  await writePost(server.firestore, 'post');
+  await createTestPost({ id: 'post' }, server);
 });
 
 const readPost = () => readDocument(server.firestore, 'posts/post');
@@ -18,7 +20,7 @@ const moderatePost = (action: string, postId = 'post') =>
 
 /** Writes a report and returns its undelivered event. */
 async function createReportEvent(reporterId: string) {
-  const reference = await writeReport(server.firestore, 'post', reporterId);
+  const reference = await createTestReport('post', { reporterId }, server);
   return { data: { after: await reference.get() } };
 }
 
@@ -59,7 +61,7 @@ describe('recountReports', () => {
   });
 
   it("does not count another post's reports", async () => {
-    await writeReport(server.firestore, 'other-post', 'b');
+    await createTestReport('other-post', {}, server);
 
     await reportPost('a');
 

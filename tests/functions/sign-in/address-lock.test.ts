@@ -1,4 +1,6 @@
-import { createSignInClient, EMAIL_ADDRESS, MINUTE_MS, SECOND_MS } from './sign-in-client';
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+
+import { createSignInClient, EMAIL_ADDRESS } from './sign-in-client';
 
 const FOUR_WRONG_CODES = ['wrong_code', 'wrong_code', 'wrong_code', 'wrong_code'];
 
@@ -38,7 +40,7 @@ it('keeps one wrong-attempt count for every spelling of an address', async () =>
 it('refuses a new code in the last second of the lock', async () => {
   await client.submitWrongCodes(EMAIL_ADDRESS, 5);
 
-  client.server.advanceClock(15 * MINUTE_MS - SECOND_MS);
+  client.server.advanceClock(15 * millisecondsInMinute - millisecondsInSecond);
 
   await expect(client.requestCode(EMAIL_ADDRESS)).rejects.toMatchObject({
     details: { reason: 'address_locked', retryAfterSeconds: 1 },
@@ -48,7 +50,7 @@ it('refuses a new code in the last second of the lock', async () => {
 it('unlocks the address after 15 minutes', async () => {
   await client.submitWrongCodes(EMAIL_ADDRESS, 5);
 
-  client.server.advanceClock(15 * MINUTE_MS);
+  client.server.advanceClock(15 * millisecondsInMinute);
   await client.requestCode(EMAIL_ADDRESS);
 
   await expect(client.verifyCode(EMAIL_ADDRESS, client.getLastCode())).resolves.toHaveProperty('token');
@@ -57,7 +59,7 @@ it('unlocks the address after 15 minutes', async () => {
 it('resets the wrong-attempt count when the lock ends', async () => {
   await client.submitWrongCodes(EMAIL_ADDRESS, 5);
 
-  client.server.advanceClock(15 * MINUTE_MS);
+  client.server.advanceClock(15 * millisecondsInMinute);
   await client.requestCode(EMAIL_ADDRESS);
 
   expect(await client.submitWrongCodes(EMAIL_ADDRESS, 4)).toEqual(FOUR_WRONG_CODES);

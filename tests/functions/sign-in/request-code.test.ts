@@ -1,6 +1,8 @@
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+
 import { callFunction } from '../../support/backend/in-process-server';
 import { createTestUser } from '../../support/backend/test-users';
-import { createSignInClient, EMAIL_ADDRESS, MINUTE_MS, PHONE_NUMBER, SECOND_MS } from './sign-in-client';
+import { createSignInClient, EMAIL_ADDRESS, PHONE_NUMBER } from './sign-in-client';
 
 jest.mock('firebase-functions/logger');
 
@@ -86,7 +88,7 @@ describe('the resend interval', () => {
     const client = createSignInClient();
     await client.requestCode(EMAIL_ADDRESS);
 
-    client.server.advanceClock(29 * SECOND_MS);
+    client.server.advanceClock(29 * millisecondsInSecond);
 
     await expect(client.requestCode(EMAIL_ADDRESS)).rejects.toMatchObject({
       details: { reason: 'rate_limited', retryAfterSeconds: 1 },
@@ -97,7 +99,7 @@ describe('the resend interval', () => {
     const client = createSignInClient();
     await client.requestCode(EMAIL_ADDRESS);
 
-    client.server.advanceClock(30 * SECOND_MS);
+    client.server.advanceClock(30 * millisecondsInSecond);
 
     await expect(client.requestCode(EMAIL_ADDRESS)).resolves.toEqual(ACCEPTED);
   });
@@ -130,7 +132,7 @@ describe('the hourly limit of an address', () => {
   it('sends a code again an hour after the first', async () => {
     const client = await requestFiveCodesInTwoMinutes();
 
-    client.server.advanceClock(58 * MINUTE_MS);
+    client.server.advanceClock(58 * millisecondsInMinute);
 
     await expect(client.requestCode(EMAIL_ADDRESS)).resolves.toEqual(ACCEPTED);
   });

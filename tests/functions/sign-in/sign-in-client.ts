@@ -1,11 +1,10 @@
+import { millisecondsInSecond } from 'date-fns/constants';
+
 import { callFunction, createInProcessServer } from '../../support/backend/in-process-server';
 import { createWrongCode, extractSignInCode } from '../../support/backend/inbox';
 
 export const EMAIL_ADDRESS = 'mira@example.test';
 export const PHONE_NUMBER = '+359888123456';
-
-export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
 
 /** Creates an isolated in-process server and the calls that a sign-in screen makes to it. */
 export function createSignInClient(...serverArguments: Parameters<typeof createInProcessServer>) {
@@ -30,7 +29,7 @@ export function createSignInClient(...serverArguments: Parameters<typeof createI
 
   /** Waits for the resend interval to pass, then requests a code. */
   function resendCode(address: string) {
-    server.advanceClock(30 * SECOND_MS);
+    server.advanceClock(30 * millisecondsInSecond);
     return requestCode(address);
   }
 

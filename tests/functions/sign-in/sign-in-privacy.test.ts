@@ -1,30 +1,19 @@
-import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import { deleteSignInRecords } from '../../../functions/src/sign-in/delete-sign-in-records';
 import type { MailMessage } from '../../../functions/src/sign-in/sign-in-dependencies';
+import { findDocumentPathsContaining, readAllDocuments } from '../../support/backend/scan-database';
 import { createSignInClient, EMAIL_ADDRESS, PHONE_NUMBER } from './sign-in-client';
 
 jest.mock('firebase-functions/logger');
-
-async function listDocuments(firestore: Firestore) {
-  const snapshots = await Promise.all((await firestore.listCollections()).map((collection) => collection.get()));
-  return snapshots.flatMap(({ docs }) => docs.map((document) => ({ path: document.ref.path, ...document.data() })));
-}
-
-/** Omits timestamps, whose digits could match a code by chance. */
-async function serializeDatabase(firestore: Firestore): Promise<string> {
-  return JSON.stringify(await listDocuments(firestore), (_key, value) => (value instanceof Timestamp ? null : value));
-}
 
 it('stores no code', async () => {
   const client = createSignInClient();
 
   await client.requestCode(EMAIL_ADDRESS);
 
-  const database = await serializeDatabase(client.server.firestore);
-  expect(database).toContain('signInCodes/');
-  expect(database).not.toContain(client.getLastCode());
+  expect(await findDocumentPathsContaining(client.server.firestore, 'signInCodes/')).toHaveLength(1);
+  expect(await findDocumentPathsContaining(client.server.firestore, client.getLastCode())).toEqual([]);
 });
 
 it('cannot verify a stored code without the hash key', async () => {
@@ -47,9 +36,8 @@ it.each([
 
   await client.signIn(address);
 
-  const database = await serializeDatabase(client.server.firestore);
-  expect(database).toContain('users/');
-  expect(database).not.toContain(addressPart);
+  expect(await findDocumentPathsContaining(client.server.firestore, 'users/')).toHaveLength(1);
+  expect(await findDocumentPathsContaining(client.server.firestore, addressPart)).toEqual([]);
 });
 
 it('redacts the code and the address from a logged delivery error', async () => {
@@ -69,13 +57,13 @@ describe('deleteSignInRecords', () => {
   it("deletes the code record and the rate limits of that user's address only", async () => {
     const { server, requestCode, signIn } = createSignInClient();
     await requestCode(EMAIL_ADDRESS);
-    const otherDocuments = await listDocuments(server.firestore);
+    const otherDocuments = await readAllDocuments(server.firestore);
     await signIn('georgi@example.test');
     const { uid } = await server.auth.getUserByEmail('georgi@example.test');
 
     await deleteSignInRecords(server, uid);
 
-    expect(await listDocuments(server.firestore)).toMatchObject([...otherDocuments, { path: `users/${uid}` }]);
+    expect(await readAllDocuments(server.firestore)).toMatchObject([...otherDocuments, { path: `users/${uid}` }]);
   });
 
   it('succeeds for a user who is already deleted', async () => {

@@ -1,8 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { callFunction } from '../../support/backend/in-process-server';
 import { createTestUser } from '../../support/backend/test-users';
-import { createSignInClient, EMAIL_ADDRESS, MINUTE_MS } from './sign-in-client';
+import { createSignInClient, EMAIL_ADDRESS } from './sign-in-client';
 
 const SIGNED_IN = { token: expect.any(String) };
 const CODE_EXPIRED = { details: { reason: 'code_expired' } };
@@ -100,13 +101,13 @@ describe('a requested code', () => {
   });
 
   it('is accepted 1 ms before 10 minutes have passed', async () => {
-    client.server.advanceClock(10 * MINUTE_MS - 1);
+    client.server.advanceClock(10 * millisecondsInMinute - 1);
 
     await expect(client.verifyCode(EMAIL_ADDRESS, code)).resolves.toMatchObject(SIGNED_IN);
   });
 
   it('expires at 10 minutes', async () => {
-    client.server.advanceClock(10 * MINUTE_MS);
+    client.server.advanceClock(10 * millisecondsInMinute);
 
     await expect(client.verifyCode(EMAIL_ADDRESS, code)).rejects.toMatchObject(CODE_EXPIRED);
   });

@@ -1,27 +1,6 @@
 import { Timestamp, type DocumentData, type Firestore } from 'firebase-admin/firestore';
 
 import { getSwipeId } from '@domain/couples/swipe';
-import { getReportId } from '@domain/moderation/report';
-import { INITIAL_MODERATION_STATE } from '@domain/posts/post';
-import { getSavedRecipeId } from '@domain/saved-recipes/saved-recipe';
-
-// The write helpers store what a phone would, with only the fields that the functions use.
-
-export async function writePost(firestore: Firestore, postId: string, fields: DocumentData = {}) {
-  await firestore
-    .doc(`posts/${postId}`)
-    .set({ authorId: 'author', authorName: 'Мира', ...INITIAL_MODERATION_STATE, ...fields });
-}
-
-export async function writeReport(firestore: Firestore, postId: string, reporterId: string) {
-  const reference = firestore.doc(`reports/${getReportId(postId, reporterId)}`);
-  await reference.set({ postId, reporterId, status: 'open' });
-  return reference;
-}
-
-export async function writeSavedRecipe(firestore: Firestore, userId: string, postId: string) {
-  await firestore.doc(`savedRecipes/${getSavedRecipeId(userId, postId)}`).set({ userId, postId });
-}
 
 export async function writeSwipe(
   firestore: Firestore,

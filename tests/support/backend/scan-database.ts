@@ -1,20 +1,32 @@
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentData, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
 
-/** Returns the path of every document under `parent`, orphans included, whose path or content has any of `texts`. */
-export async function findDocumentPathsContaining(
-  parent: Firestore | DocumentReference,
-  ...texts: string[]
-): Promise<string[]> {
+interface StoredDocument {
+  readonly path: string;
+  readonly data: DocumentData;
+}
+
+/** Returns every document under `parent`, orphans included. */
+export async function readAllDocuments(parent: Firestore | DocumentReference): Promise<StoredDocument[]> {
   const collections = await parent.listCollections();
   // Unlike a query, listDocuments also returns a deleted document that still has subcollections.
   const references = (await Promise.all(collections.map((collection) => collection.listDocuments()))).flat();
-  const pathLists = await Promise.all(
+  const documentLists = await Promise.all(
     references.map(async (reference) => {
-      const snapshot = await reference.get();
-      const content = JSON.stringify([reference.path, snapshot.data()]);
-      const isMatch = snapshot.exists && texts.some((text) => content.includes(text));
-      return [...(isMatch ? [reference.path] : []), ...(await findDocumentPathsContaining(reference, ...texts))];
+      const data = (await reference.get()).data();
+      return [...(data ? [{ path: reference.path, data }] : []), ...(await readAllDocuments(reference))];
     }),
   );
-  return pathLists.flat();
+  return documentLists.flat();
+}
+
+/** Returns the path of every document whose path or content has any of `texts`. */
+export async function findDocumentPathsContaining(firestore: Firestore, ...texts: string[]): Promise<string[]> {
+  return (await readAllDocuments(firestore))
+    .filter((document) => texts.some((text) => serializeDocument(document).includes(text)))
+    .map(({ path }) => path);
+}
+
+/** Omits timestamps, whose digits could match a numeric text by chance. */
+function serializeDocument(document: StoredDocument): string {
+  return JSON.stringify(document, (_key, value: unknown) => (value instanceof Timestamp ? null : value));
 }

@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { queryReportsOfPost } from '../../../functions/src/moderation/report-store';
 import { getAdmin } from './admin';
 
-export async function createTestReport(postId: string, overrides: Partial<Report> = {}): Promise<void> {
+export async function createTestReport(postId: string, overrides: Partial<Report> = {}, admin = getAdmin()) {
   const report = { postId, reporterId: randomUUID(), reason: 'spam', comment: null, status: 'open', ...overrides };
-  await getAdmin()
-    .firestore.doc(`reports/${getReportId(postId, report.reporterId)}`)
-    .set({ ...report, createdAt: new Date(overrides.createdAt ?? Date.now()) });
+  const reference = admin.firestore.doc(`reports/${getReportId(postId, report.reporterId)}`);
+  await reference.set({ ...report, createdAt: new Date(overrides.createdAt ?? Date.now()) });
+  return reference;
 }
 
 export async function readReportsOfPost(postId: string) {
