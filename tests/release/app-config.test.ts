@@ -43,17 +43,19 @@ it('declares no iOS background mode', () => {
   expect(infoPlist.UIBackgroundModes).toBeUndefined();
 });
 
-it.each(['RECORD_AUDIO', 'ACCESS_FINE_LOCATION', 'ACCESS_BACKGROUND_LOCATION'])(
-  'does not request %s on Android',
-  (name) => {
-    const requestedNames = manifest['uses-permission']
-      .filter(({ $: attributes }) => attributes['tools:node'] !== 'remove')
-      .map(({ $: attributes }) => attributes['android:name']);
+describe('the Android manifest', () => {
+  const requestedNames = manifest['uses-permission']
+    .filter(({ $: attributes }) => attributes['tools:node'] !== 'remove')
+    .map(({ $: attributes }) => attributes['android:name']);
 
+  it('requests ACCESS_COARSE_LOCATION', () => {
     expect(requestedNames).toContain('android.permission.ACCESS_COARSE_LOCATION');
+  });
+
+  it.each(['RECORD_AUDIO', 'ACCESS_FINE_LOCATION', 'ACCESS_BACKGROUND_LOCATION'])('does not request %s', (name) => {
     expect(requestedNames).not.toContain(`android.permission.${name}`);
-  },
-);
+  });
+});
 
 it('allows no cleartext traffic on iOS', () => {
   expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: false });

@@ -26,11 +26,11 @@ type Operation = (typeof OPERATIONS)[number];
 interface AccessRow {
   /** Defaults to `path`. */
   readonly title?: string;
-  path: string;
-  data: DocumentData;
-  changes: DocumentData;
+  readonly path: string;
+  readonly data: DocumentData;
+  readonly changes: DocumentData;
   /** Every caller and operation that is not listed is denied. */
-  allowed: Partial<Record<Operation, Caller[]>>;
+  readonly allowed: Partial<Record<Operation, Caller[]>>;
 }
 
 // Reads do not check the profile: that would bill a second read, and the deletion removes the data anyway.

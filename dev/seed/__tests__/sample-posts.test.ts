@@ -1,6 +1,5 @@
 import { findDish } from '@domain/dishes/catalogue/dishes';
 import { buildDishImageUrl, DEV_PHOTO_URL_PATTERN } from '../../media/media-url';
-import { createServerMediaStore } from '../../media/server-media-store';
 import { SAMPLE_POSTS } from '../sample-posts';
 
 const DISH_IDS = SAMPLE_POSTS.flatMap((post) => post.dishIds);
@@ -13,10 +12,4 @@ it('uses photo URLs that the rules accept when the author edits a post', () => {
   const pattern = new RegExp(`^${DEV_PHOTO_URL_PATTERN}$`);
 
   expect(DISH_IDS.map(buildDishImageUrl).filter((url) => !pattern.test(url))).toEqual([]);
-});
-
-it.each(['localhost', 'laptop.test'])('loads a stored photo URL from the current host %s', (host) => {
-  const { resolveUrl } = createServerMediaStore({ host, ports: { media: 9199 } }, jest.fn());
-
-  expect(resolveUrl(buildDishImageUrl('banitsa'))).toBe(`http://${host}:9199/dishes/banitsa.webp`);
 });

@@ -103,10 +103,15 @@ describe('after a failure midway', () => {
     expect(await listAuthUserIds()).toContain('mira-id');
   });
 
-  it('is completed by a retry', async () => {
+  it('deletes the remaining documents on a retry', async () => {
     await deleteAccount();
 
     expect(await findCollectionsWithUserData()).toEqual([]);
+  });
+
+  it('deletes the Auth user on a retry', async () => {
+    await deleteAccount();
+
     expect(await listAuthUserIds()).toEqual(['ivo-id']);
   });
 });

@@ -46,11 +46,18 @@ describe('a successful join', () => {
     expect(await server.readSession(previous.sessionId)).toMatchObject({ status: 'expired', leftByUserId: 'guest' });
   });
 
-  it('can be repeated without changing the session', async () => {
+  it('returns the same session when repeated', async () => {
+    await server.joinSession('guest', code);
+
+    expect(await server.joinSession('guest', code, ['musaka'])).toEqual({ sessionId });
+  });
+
+  it('changes nothing when repeated', async () => {
     await server.joinSession('guest', code);
     const expectedSession = await server.readSession(sessionId);
 
-    expect(await server.joinSession('guest', code, ['musaka'])).toEqual({ sessionId });
+    await server.joinSession('guest', code, ['musaka']);
+
     expect(await server.readSession(sessionId)).toEqual(expectedSession);
   });
 });
@@ -79,10 +86,15 @@ describe('a refused join', () => {
     await expect(server.joinSession('guest', endedSession.code)).rejects.toMatchObject(CODE_NOT_FOUND);
   });
 
-  it('answers own_code to the host and changes nothing', async () => {
+  it('answers own_code to the host', async () => {
+    await expect(server.joinSession('host', code)).rejects.toMatchObject({ details: { reason: 'own_code' } });
+  });
+
+  it('by the host leaves the session unchanged', async () => {
     const expectedSession = await server.readSession(sessionId);
 
-    await expect(server.joinSession('host', code)).rejects.toMatchObject({ details: { reason: 'own_code' } });
+    await expect(server.joinSession('host', code)).rejects.toThrow();
+
     expect(await server.readSession(sessionId)).toEqual(expectedSession);
   });
 
@@ -92,10 +104,15 @@ describe('a refused join', () => {
     await expect(server.joinSession('third', code)).rejects.toMatchObject({ details: { reason: 'session_full' } });
   });
 
-  it('answers no_common_dishes and leaves the code usable', async () => {
+  it('answers no_common_dishes when the two dish lists are disjoint', async () => {
     await expect(server.joinSession('guest', code, ['sushi'])).rejects.toMatchObject({
       details: { reason: 'no_common_dishes' },
     });
+  });
+
+  it('leaves the code usable', async () => {
+    await expect(server.joinSession('guest', code, ['sushi'])).rejects.toThrow();
+
     expect(await server.joinSession('guest', code, ['musaka'])).toEqual({ sessionId });
   });
 
@@ -103,6 +120,7 @@ describe('a refused join', () => {
     const previous = await server.createSession('guest');
 
     await expect(server.joinSession('guest', code, ['sushi'])).rejects.toThrow();
+
     expect(await server.readSession(previous.sessionId)).toMatchObject({ status: 'waiting' });
   });
 });

@@ -24,7 +24,7 @@ it('keeps the partner who left first when the other leaves too', async () => {
   expect(await server.readSession(sessionId)).toMatchObject({ leftByUserId: 'guest' });
 });
 
-it('records a timeout when the session had already run out of time', async () => {
+it('records a timeout when expiresAt has already passed', async () => {
   server.advanceClock(120 * millisecondsInMinute);
 
   await server.leaveSession('host', sessionId);

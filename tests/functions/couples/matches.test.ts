@@ -58,7 +58,7 @@ describe('recordFirstMatch', () => {
     expect(await server.readSession(sessionId)).toMatchObject({ matchedDishId: 'musaka' });
   });
 
-  it('does not revive a session that was left', async () => {
+  it('does not reactivate a session that was left', async () => {
     const event = await createMatchEvent('musaka');
     await server.leaveSession('host', sessionId);
 

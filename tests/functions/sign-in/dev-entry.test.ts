@@ -77,14 +77,26 @@ it('passes the details of a refusal to the client SDK', async () => {
   });
 });
 
-it('logs neither the code nor the address', async () => {
+describe("the functions' log after a sign-in", () => {
   const address = createUniqueEmailAddress();
+  let code: string;
+  let log: string;
 
-  const { code } = await signIn(address);
+  beforeAll(async () => {
+    ({ code } = await signIn(address));
+    log = await readFile(readBackendVariable('EMULATOR_LOG_PATH'), 'utf8');
+  });
 
-  const log = await readFile(readBackendVariable('EMULATOR_LOG_PATH'), 'utf8');
-  expect(log).toContain('Beginning execution of "europe-west1-verifyCode"');
-  // The emulator logs durations with six decimal places, such as 12.345678ms.
-  expect(log).not.toMatch(new RegExp(`\\b${code}\\b`));
-  expect(log).not.toContain(address);
+  it('records the call of verifyCode', () => {
+    expect(log).toContain('Beginning execution of "europe-west1-verifyCode"');
+  });
+
+  it('does not hold the code', () => {
+    // The emulator logs durations with six decimal places, such as 12.345678ms.
+    expect(log).not.toMatch(new RegExp(`\\b${code}\\b`));
+  });
+
+  it('does not hold the address', () => {
+    expect(log).not.toContain(address);
+  });
 });

@@ -3,6 +3,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 
 import { callFunction } from '../../support/backend/in-process-server';
 import { createTestUser } from '../../support/backend/test-users';
+import { readDocument } from '../support/documents';
 import { createSignInClient, EMAIL_ADDRESS } from './sign-in-client';
 
 const SIGNED_IN = { token: expect.any(String) };
@@ -27,11 +28,13 @@ it.each([
   });
 });
 
-it('answers code_expired without a requested code, whether or not the account exists', async () => {
+it.each([
+  ['has an account', 'known@example.test'],
+  ['has no account', 'unknown@example.test'],
+])('answers code_expired without a requested code when the address %s', async (_description, address) => {
   await createTestUser({ address: 'known@example.test' }, client.server);
 
-  await expect(client.verifyCode('known@example.test', '123456')).rejects.toMatchObject(CODE_EXPIRED);
-  await expect(client.verifyCode('unknown@example.test', '123456')).rejects.toMatchObject(CODE_EXPIRED);
+  await expect(client.verifyCode(address, '123456')).rejects.toMatchObject(CODE_EXPIRED);
 });
 
 describe('the account', () => {
@@ -39,7 +42,7 @@ describe('the account', () => {
     await client.signIn(EMAIL_ADDRESS);
 
     const { uid } = await client.server.auth.getUserByEmail(EMAIL_ADDRESS);
-    expect((await client.server.firestore.doc(`users/${uid}`).get()).data()).toEqual({
+    expect(await readDocument(client.server.firestore, `users/${uid}`)).toEqual({
       displayName: expect.stringMatching(/^[А-Яа-я ]+$/),
       isModerator: false,
       isSuspended: false,
@@ -58,8 +61,8 @@ describe('the account', () => {
 
     await client.signIn(user.address);
 
-    const profile = await client.server.firestore.doc(`users/${user.userId}`).get();
-    expect(profile.data()).toMatchObject({ displayName: 'Десислава', isModerator: true });
+    const profile = await readDocument(client.server.firestore, `users/${user.userId}`);
+    expect(profile).toMatchObject({ displayName: 'Десислава', isModerator: true });
   });
 
   it('gets a profile when an interrupted sign-in left only the Auth user', async () => {
@@ -67,7 +70,7 @@ describe('the account', () => {
 
     await client.signIn(EMAIL_ADDRESS);
 
-    expect((await client.server.firestore.doc(`users/${uid}`).get()).exists).toBe(true);
+    expect(await readDocument(client.server.firestore, `users/${uid}`)).toBeDefined();
   });
 
   it('is the same for every spelling of an e-mail address', async () => {
