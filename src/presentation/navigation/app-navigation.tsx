@@ -1,12 +1,12 @@
 import { SignedInOnly } from '@presentation/components/signed-in-only';
 import { useAppScope, useUiAdapters } from '@presentation/context/app-context';
-import { CouplesEventListener } from '@presentation/screens/couples/couples-event-listener';
 import { OnboardingScreen } from '@presentation/screens/onboarding/onboarding-screen';
 import { useColors } from '@presentation/theme/use-colors';
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
+import { CouplesEventListener } from './couples-event-listener';
 import { createLinkingOptions } from './linking';
 import { StackNavigator } from './stack-navigator';
 

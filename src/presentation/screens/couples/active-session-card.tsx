@@ -4,6 +4,7 @@ import { Button } from '@presentation/components/button';
 import { ButtonRow } from '@presentation/components/button-row';
 import { Card } from '@presentation/components/card';
 import { ConfirmationDialog } from '@presentation/components/confirmation-dialog';
+import { SwipeProgress } from '@presentation/components/couples/swipe-progress';
 import { ErrorText } from '@presentation/components/error-text';
 import { useUserScope } from '@presentation/context/app-context';
 import { useRequest } from '@presentation/hooks/use-request';
@@ -11,7 +12,6 @@ import { describeError } from '@presentation/i18n/describe-error';
 import { messages } from '@presentation/i18n/messages';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { SwipeProgress } from './swipe-progress';
 
 interface ActiveSessionCardProps {
   readonly session: SessionView;

@@ -8,13 +8,13 @@ import { ErrorText } from '@presentation/components/error-text';
 import { extractCodeDigits } from '@presentation/components/extract-code-digits';
 import { useUserScope } from '@presentation/context/app-context';
 import { useRequest } from '@presentation/hooks/use-request';
+import { useSession } from '@presentation/hooks/use-session';
 import { describeError } from '@presentation/i18n/describe-error';
 import { messages } from '@presentation/i18n/messages';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useAllowedDishIds } from './use-allowed-dish-ids';
-import { useSession } from './use-session';
 
 interface JoinCardProps {
   readonly invitationCode: string;

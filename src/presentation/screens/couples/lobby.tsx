@@ -1,16 +1,16 @@
 import type { PartnerView, SessionView } from '@domain/couples/session-view';
 import { ActiveDietChips } from '@presentation/components/active-diet-chips';
+import { DecisionList } from '@presentation/components/couples/decision-list';
 import { Notice } from '@presentation/components/notice';
+import { useKeyboardHeight } from '@presentation/hooks/use-keyboard-height';
+import { useSession } from '@presentation/hooks/use-session';
 import { messages } from '@presentation/i18n/messages';
 import { SPACING } from '@presentation/theme/measures';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActiveSessionCard } from './active-session-card';
 import { CreateCard } from './create-card';
-import { DecisionList } from './decision-list';
 import { JoinCard } from './join-card';
-import { useKeyboardHeight } from '@presentation/hooks/use-keyboard-height';
-import { useSession } from './use-session';
 import { WaitingCard } from './waiting-card';
 
 interface LobbyProps {

@@ -7,6 +7,7 @@ import { ErrorText } from '@presentation/components/error-text';
 import { useUiAdapters, useUserScope } from '@presentation/context/app-context';
 import { useRemainingSeconds } from '@presentation/hooks/use-remaining-seconds';
 import { useRequest } from '@presentation/hooks/use-request';
+import { useServerStatus } from '@presentation/hooks/use-server-status';
 import { useToast } from '@presentation/hooks/use-toast';
 import { describeError } from '@presentation/i18n/describe-error';
 import { messages } from '@presentation/i18n/messages';
@@ -14,7 +15,6 @@ import { RADIUS, SPACING } from '@presentation/theme/measures';
 import { createStylesHook } from '@presentation/theme/use-colors';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useServerStatus } from './use-server-status';
 
 export function WaitingCard({ session }: { readonly session: SessionView }): ReactNode {
   const styles = useStyles();

@@ -1,8 +1,8 @@
-import { findDish } from '@domain/dishes/catalogue/dishes';
 import { DIET_KEYS } from '@domain/dishes/diet';
 import { AppText } from '@presentation/components/app-text';
 import { Card } from '@presentation/components/card';
 import { DishRow } from '@presentation/components/dish-row';
+import { findDishes } from '@presentation/components/find-dishes';
 import { StackHeader } from '@presentation/components/headers';
 import { IconButton } from '@presentation/components/icon-button';
 import { Notice } from '@presentation/components/notice';
@@ -16,7 +16,7 @@ import { useStore } from 'zustand';
 export function DietSettingsScreen(): ReactNode {
   const { dishPreferences, onboarding } = useAppScope();
   const { diets, hiddenDishIds } = useStore(dishPreferences);
-  const hiddenDishes = hiddenDishIds.flatMap((dishId) => findDish(dishId) ?? []);
+  const hiddenDishes = findDishes(hiddenDishIds);
   const texts = messages.diets;
 
   useEffect(() => {

@@ -3,7 +3,7 @@ import { Notice } from '@presentation/components/notice';
 import { useUiAdapters, useUserScope } from '@presentation/context/app-context';
 import { messages } from '@presentation/i18n/messages';
 import type { ReactNode } from 'react';
-import { useOwnReport } from './use-report-form';
+import { useOwnReport } from './use-own-report';
 
 /** Tells a reader that their report arrived, and an author why their post is hidden. */
 export function ModerationNotice({ post: { id, authorId, hiddenReason } }: { readonly post: Post }): ReactNode {

@@ -9,7 +9,7 @@ import { messages } from '@presentation/i18n/messages';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { ReportSheet } from './report-sheet';
-import { useOwnReport } from './use-report-form';
+import { useOwnReport } from './use-own-report';
 
 /** The flag on another user's post. It opens the report sheet, which leads on to blocking the author. */
 export function ReaderActions({ post }: { readonly post: Post }): ReactNode {

@@ -7,7 +7,7 @@ import { messages } from '@presentation/i18n/messages';
 import { useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import * as v from 'valibot';
-import { useStore } from 'zustand';
+import { useOwnReport } from './use-own-report';
 
 export interface ReportForm {
   readonly isSent: boolean;
@@ -19,10 +19,6 @@ export interface ReportForm {
   readonly request: RequestState;
   readonly changeDraft: (changes: Partial<ReportDraft>) => void;
   readonly submitReport: () => void;
-}
-
-export function useOwnReport(postId: string): ReportDraft | 'sent' {
-  return useStore(useUserScope().reports, (state) => state.reportsByPostId[postId] ?? EMPTY_REPORT_DRAFT);
 }
 
 /** The values live in the reports store, so closing the sheet loses nothing and needs no question. */

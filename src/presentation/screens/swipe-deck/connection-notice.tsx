@@ -1,10 +1,10 @@
 import type { PartnerView } from '@domain/couples/session-view';
 import { Notice } from '@presentation/components/notice';
+import { useServerStatus } from '@presentation/hooks/use-server-status';
 import { messages } from '@presentation/i18n/messages';
 import { SPACING } from '@presentation/theme/measures';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServerStatus } from '../couples/use-server-status';
 
 /** This phone's own lost connection takes precedence, since it then knows nothing about the partner. */
 export function ConnectionNotice({ partner }: { readonly partner: PartnerView }): ReactNode {

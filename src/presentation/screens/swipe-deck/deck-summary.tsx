@@ -1,10 +1,10 @@
 import type { PartnerView, SessionView } from '@domain/couples/session-view';
 import { Card } from '@presentation/components/card';
+import { DecisionList } from '@presentation/components/couples/decision-list';
+import { SwipeProgress } from '@presentation/components/couples/swipe-progress';
 import { StatusView } from '@presentation/components/status-view';
 import { messages } from '@presentation/i18n/messages';
 import type { ReactNode } from 'react';
-import { DecisionList } from '../couples/decision-list';
-import { SwipeProgress } from '../couples/swipe-progress';
 
 interface DeckSummaryProps {
   readonly session: SessionView;

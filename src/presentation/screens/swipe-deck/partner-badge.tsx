@@ -1,12 +1,12 @@
 import type { PartnerView } from '@domain/couples/session-view';
 import { AppText } from '@presentation/components/app-text';
 import { Icon } from '@presentation/components/icon';
+import { useServerStatus } from '@presentation/hooks/use-server-status';
 import { messages } from '@presentation/i18n/messages';
 import { CARD_SHADOW, RADIUS, SPACING } from '@presentation/theme/measures';
 import { createStylesHook } from '@presentation/theme/use-colors';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useServerStatus } from '../couples/use-server-status';
 
 const STATUS_DOTS = {
   connected: { name: 'ellipse', color: 'success' },

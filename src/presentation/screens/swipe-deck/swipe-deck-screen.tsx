@@ -1,10 +1,10 @@
 import { Button } from '@presentation/components/button';
 import { StackHeader } from '@presentation/components/headers';
 import { Page } from '@presentation/components/page';
+import { useSession } from '@presentation/hooks/use-session';
 import { messages } from '@presentation/i18n/messages';
 import type { StackScreenProps } from '@presentation/navigation/routes';
 import type { ReactNode } from 'react';
-import { useSession } from '../couples/use-session';
 import { ConnectionNotice } from './connection-notice';
 import { DeckStatusRow } from './deck-status-row';
 import { DeckSummary } from './deck-summary';

@@ -1,5 +1,7 @@
 import type { SessionView } from '@domain/couples/session-view';
+import { findDishes } from '@presentation/components/find-dishes';
 import { useAppScope, useUserScope } from '@presentation/context/app-context';
+import { useSession } from '@presentation/hooks/use-session';
 import { useToast } from '@presentation/hooks/use-toast';
 import { messages } from '@presentation/i18n/messages';
 import type { StackParamList, TabParamList } from '@presentation/navigation/routes';
@@ -8,8 +10,6 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useStore } from 'zustand';
-import { findDishes } from './find-dishes';
-import { useSession } from './use-session';
 
 /** Reacts to the session on whichever screen is open. */
 export function CouplesEventListener(): ReactNode {

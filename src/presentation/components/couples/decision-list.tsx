@@ -2,10 +2,10 @@ import type { Decision } from '@domain/couples/decision';
 import { AppText } from '@presentation/components/app-text';
 import { Button } from '@presentation/components/button';
 import { DishRow } from '@presentation/components/dish-row';
+import { findDishes } from '@presentation/components/find-dishes';
 import { messages } from '@presentation/i18n/messages';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { findDishes } from './find-dishes';
 
 const COLLAPSED_ROW_COUNT = 3;
 
