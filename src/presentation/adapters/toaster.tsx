@@ -1,6 +1,6 @@
 import { ToastCard } from '@presentation/components/toast-card';
 import type { Toaster, ToastMessage } from '@presentation/context/ui-adapters';
-import { useKeyboardHeight } from '@presentation/hooks/use-keyboard-height';
+import { useOpenKeyboardHeight } from '@presentation/hooks/use-open-keyboard-height';
 import { CONTROL_HEIGHT, SPACING } from '@presentation/theme/measures';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +20,7 @@ const TOAST_CONFIG: ToastConfig = {
 function ToastOutlet(): ReactNode {
   const insets = useSafeAreaInsets();
   // The library avoids the keyboard on iOS only, and an edge-to-edge Android window is not resized for it.
-  const clearance = Math.max(FOOTER_CLEARANCE, useKeyboardHeight() + SPACING.small);
+  const clearance = Math.max(FOOTER_CLEARANCE, useOpenKeyboardHeight() + SPACING.small);
   return <Toast config={TOAST_CONFIG} type="message" position="bottom" bottomOffset={insets.bottom + clearance} />;
 }
 

@@ -2,7 +2,7 @@ import type { PartnerView, SessionView } from '@domain/couples/session-view';
 import { ActiveDietChips } from '@presentation/components/active-diet-chips';
 import { DecisionList } from '@presentation/components/couples/decision-list';
 import { Notice } from '@presentation/components/notice';
-import { useKeyboardHeight } from '@presentation/hooks/use-keyboard-height';
+import { useOpenKeyboardHeight } from '@presentation/hooks/use-open-keyboard-height';
 import { useSession } from '@presentation/hooks/use-session';
 import { messages } from '@presentation/i18n/messages';
 import { SPACING } from '@presentation/theme/measures';
@@ -21,7 +21,7 @@ interface LobbyProps {
 
 export function Lobby({ invitationCode, onClearInvitation }: LobbyProps): ReactNode {
   const session = useSession();
-  const isKeyboardVisible = useKeyboardHeight() > 0;
+  const isKeyboardVisible = useOpenKeyboardHeight() > 0;
   const latestDecision = session?.latestDecision;
   const isInvited = invitationCode !== '';
   // A new invitation or a new partner resets the typed code and its error.

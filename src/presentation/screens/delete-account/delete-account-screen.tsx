@@ -15,11 +15,11 @@ import { SPACING } from '@presentation/theme/measures';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useDeleteAccount } from './use-delete-account';
+import { useAccountDeletion } from './use-account-deletion';
 
 export function DeleteAccountScreen(): ReactNode {
   const { isPending, error } = useStore(useUserScope().accountDeletion);
-  const confirmation = useConfirmation(useDeleteAccount());
+  const confirmation = useConfirmation(useAccountDeletion());
   const texts = messages.account.deletion;
   return (
     <Page

@@ -10,7 +10,7 @@ import { useColors } from '@presentation/theme/use-colors';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
-import { useDeleteAccount } from './use-delete-account';
+import { useAccountDeletion } from './use-account-deletion';
 
 /** Replaces the tabs while the account is partly deleted. */
 export function DeletionProgressScreen(): ReactNode {
@@ -25,7 +25,7 @@ function DeletionProgress(): ReactNode {
   const colors = useColors();
   const { auth } = useAppScope();
   const { isPending, error } = useStore(useUserScope().accountDeletion);
-  const deleteAccount = useDeleteAccount();
+  const deleteAccount = useAccountDeletion();
   const texts = messages.account.deletion;
 
   if (isPending) {

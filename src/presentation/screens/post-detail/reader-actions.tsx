@@ -8,7 +8,7 @@ import { useToast } from '@presentation/hooks/use-toast';
 import { messages } from '@presentation/i18n/messages';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { ReportSheet } from './report-sheet';
+import { ReportPostSheet } from './report-post-sheet';
 import { useOwnReport } from './use-own-report';
 
 /** The flag on another user's post. It opens the report sheet, which leads on to blocking the author. */
@@ -53,7 +53,7 @@ export function ReaderActions({ post }: { readonly post: Post }): ReactNode {
         label={messages.moderation.report.open}
         onPress={reportSheet.openDialog}
       />
-      <ReportSheet {...reportSheetProps} post={post} onBlock={switchToBlockDialog} />
+      <ReportPostSheet {...reportSheetProps} post={post} onBlock={switchToBlockDialog} />
       <ConfirmationDialog
         {...blockDialog.dialogProps}
         title={texts.blockTitle}

@@ -3,7 +3,7 @@ import { useToast } from '@presentation/hooks/use-toast';
 import { messages } from '@presentation/i18n/messages';
 
 /** Returns the function that deletes the account and signs out. It outlives the screen, which the deletion replaces. */
-export function useDeleteAccount(): () => void {
+export function useAccountDeletion(): () => void {
   const { auth } = useAppScope();
   const userScope = useUserScope();
   const { showToast } = useToast();

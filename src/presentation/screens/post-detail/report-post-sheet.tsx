@@ -10,7 +10,7 @@ import { OptionRow } from '@presentation/components/option-row';
 import { Sheet, type SheetProps } from '@presentation/components/sheet';
 import { SubmitButton } from '@presentation/components/submit-button';
 import { TextField } from '@presentation/components/text-field';
-import { useKeyboardHeight } from '@presentation/hooks/use-keyboard-height';
+import { useOpenKeyboardHeight } from '@presentation/hooks/use-open-keyboard-height';
 import { useSuspensionText } from '@presentation/hooks/use-suspension-text';
 import { messages } from '@presentation/i18n/messages';
 import { SPACING } from '@presentation/theme/measures';
@@ -18,13 +18,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReportForm, type ReportForm } from './use-report-form';
 
-interface ReportSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose' | 'onHidden'> {
+interface ReportPostSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose' | 'onHidden'> {
   readonly post: Post;
   readonly onBlock: () => void;
 }
 
 /** The report form, or the reason that there is none. Blocking is offered in every case. */
-export function ReportSheet({ post, onBlock, ...sheetProps }: ReportSheetProps): ReactNode {
+export function ReportPostSheet({ post, onBlock, ...sheetProps }: ReportPostSheetProps): ReactNode {
   const form = useReportForm(post);
   const suspensionText = useSuspensionText();
   const { report: texts, blocking: blockingTexts } = messages.moderation;
@@ -72,7 +72,7 @@ export function ReportSheet({ post, onBlock, ...sheetProps }: ReportSheetProps):
 
 function ReportFields({ form }: { readonly form: ReportForm }): ReactNode {
   const { draft, changeDraft, reasonErrorText, commentErrorText } = form;
-  const isKeyboardVisible = useKeyboardHeight() > 0;
+  const isKeyboardVisible = useOpenKeyboardHeight() > 0;
   const texts = messages.moderation.report;
   return (
     <>

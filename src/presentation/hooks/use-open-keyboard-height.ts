@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 
 /** The height of the open keyboard, or 0. On Android it excludes the navigation bar. */
-export function useKeyboardHeight(): number {
+export function useOpenKeyboardHeight(): number {
   return useSyncExternalStore(subscribeToKeyboard, getKeyboardHeight);
 }
 
