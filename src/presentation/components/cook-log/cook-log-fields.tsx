@@ -1,8 +1,8 @@
 import type { MoodKey } from '@domain/dishes/mood';
 import { MAX_NOTE_LENGTH, type CookDetails } from '@domain/journal/cook-entry';
 import { addDays, type LocalDate } from '@domain/platform/local-date';
-import { AppText } from '@presentation/components/app-text';
 import { Chip } from '@presentation/components/chip';
+import { ChipGroup } from '@presentation/components/chip-group';
 import { DishImage } from '@presentation/components/dish-image';
 import { ErrorText } from '@presentation/components/error-text';
 import { RatingField } from '@presentation/components/rating';
@@ -10,8 +10,8 @@ import { TextField } from '@presentation/components/text-field';
 import { useUiAdapters } from '@presentation/context/app-context';
 import { useCurrentDate } from '@presentation/hooks/use-current-date';
 import { messages } from '@presentation/i18n/messages';
-import { RADIUS, SPACING } from '@presentation/theme/measures';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { RADIUS } from '@presentation/theme/measures';
+import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -84,20 +84,8 @@ export function CookLogFields({ control, dishId, moods, maximumDate, noteHint }:
   );
 }
 
-function ChipGroup({ label, children }: PropsWithChildren<{ readonly label: string }>): ReactNode {
-  return (
-    <View>
-      <AppText variant="label">{label}</AppText>
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
-        {children}
-      </View>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   ratingRow: { flexDirection: 'row', alignItems: 'center' },
   rating: { flex: 1 },
   thumbnail: { width: 64, height: 64, borderRadius: RADIUS.control },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.small },
 });

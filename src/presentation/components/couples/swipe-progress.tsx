@@ -1,10 +1,10 @@
 import type { PartnerView, SessionView } from '@domain/couples/session-view';
 import { AppText } from '@presentation/components/app-text';
+import { ProgressBar } from '@presentation/components/progress-bar';
 import { messages } from '@presentation/i18n/messages';
-import { RADIUS, SPACING } from '@presentation/theme/measures';
-import { createStylesHook } from '@presentation/theme/use-colors';
+import { SPACING } from '@presentation/theme/measures';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 interface SwipeProgressProps {
   readonly session: SessionView;
@@ -28,7 +28,6 @@ interface ProgressRowProps {
 }
 
 function ProgressRow({ name, swipeCount, cardCount }: ProgressRowProps): ReactNode {
-  const styles = useStyles();
   const progressText = messages.couples.formatProgress(swipeCount, cardCount);
   return (
     <View accessible role="progressbar" aria-label={`${name}: ${progressText}`} style={styles.row}>
@@ -38,17 +37,13 @@ function ProgressRow({ name, swipeCount, cardCount }: ProgressRowProps): ReactNo
         </AppText>
         <AppText color="mutedText">{progressText}</AppText>
       </View>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${(100 * swipeCount) / cardCount}%` }]} />
-      </View>
+      <ProgressBar progress={swipeCount / cardCount} />
     </View>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   row: { gap: SPACING.tiny },
   texts: { flexDirection: 'row', gap: SPACING.gap },
   name: { flex: 1 },
-  track: { overflow: 'hidden', borderRadius: RADIUS.pill, backgroundColor: colors.divider },
-  bar: { height: SPACING.small, borderRadius: RADIUS.pill, backgroundColor: colors.accent },
-}));
+});

@@ -1,33 +1,18 @@
 import { PERSONALITY_UNLOCK_COUNT } from '@domain/journal/personality';
 import { AppText } from '@presentation/components/app-text';
+import { ProgressBar } from '@presentation/components/progress-bar';
 import { messages } from '@presentation/i18n/messages';
 import { SPACING } from '@presentation/theme/measures';
-import { useColors } from '@presentation/theme/use-colors';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Bar } from 'react-native-progress';
-import { useReducedMotion } from 'react-native-reanimated';
-
-const BAR_HEIGHT = 10;
 
 export function UnlockProgress({ cookCount }: { readonly cookCount: number }): ReactNode {
-  const colors = useColors();
-  const isMotionReduced = useReducedMotion();
   const progressText = messages.journal.personality.formatProgress(cookCount);
   return (
     <View accessible role="progressbar" aria-label={progressText} style={styles.row}>
-      <Bar
-        progress={cookCount / PERSONALITY_UNLOCK_COUNT}
-        width={null}
-        height={BAR_HEIGHT}
-        borderWidth={0}
-        borderRadius={BAR_HEIGHT / 2}
-        color={colors.accent}
-        unfilledColor={colors.divider}
-        animated={!isMotionReduced}
-        useNativeDriver
-        style={styles.bar}
-      />
+      <View style={styles.bar}>
+        <ProgressBar progress={cookCount / PERSONALITY_UNLOCK_COUNT} />
+      </View>
       <AppText variant="captionStrong" color="mutedText">
         {progressText}
       </AppText>

@@ -1,17 +1,15 @@
 import type { PublishAttempt } from '@application/posts/publishing-store';
 import { AppText } from '@presentation/components/app-text';
 import { ErrorText } from '@presentation/components/error-text';
+import { ProgressBar } from '@presentation/components/progress-bar';
 import { describeError } from '@presentation/i18n/describe-error';
 import { messages } from '@presentation/i18n/messages';
 import { SPACING } from '@presentation/theme/measures';
-import { useColors } from '@presentation/theme/use-colors';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Bar as ProgressBar } from 'react-native-progress';
 
 /** The progress of a running attempt, or the reason for a failed one. */
 export function PublishStatus({ attempt }: { readonly attempt: PublishAttempt | undefined }): ReactNode {
-  const colors = useColors();
   if (attempt?.status === 'failed') return <ErrorText text={describeError(attempt.error)} />;
   if (attempt?.status !== 'pending') return null;
 
@@ -23,14 +21,7 @@ export function PublishStatus({ attempt }: { readonly attempt: PublishAttempt | 
   return (
     <View accessible role="progressbar" aria-label={text} aria-live="polite" style={styles.status}>
       <AppText color="mutedText">{text}</AppText>
-      <ProgressBar
-        progress={progress}
-        width={null}
-        borderWidth={0}
-        color={colors.accent}
-        unfilledColor={colors.divider}
-        useNativeDriver
-      />
+      <ProgressBar progress={progress} />
     </View>
   );
 }

@@ -1,12 +1,11 @@
 import { CUISINE_KEYS } from '@domain/dishes/cuisine';
 import { MAX_VENUE_NAME_LENGTH } from '@domain/posts/post';
-import { AppText } from '@presentation/components/app-text';
 import { Chip } from '@presentation/components/chip';
+import { ChipGroup } from '@presentation/components/chip-group';
 import { ErrorText } from '@presentation/components/error-text';
 import { RatingField } from '@presentation/components/rating';
 import { messages } from '@presentation/i18n/messages';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { FormTextField, type FieldPositionListeners } from './form-text-field';
 import { usePostField } from './use-post-field';
 
@@ -14,7 +13,7 @@ export function CuisineField(): ReactNode {
   const { value, setValue, errorText } = usePostField('cuisine');
   return (
     <>
-      <ChipGroup
+      <OptionChips
         label={messages.postEditor.cuisine}
         options={CUISINE_KEYS}
         optionTexts={messages.dishes.cuisines}
@@ -41,7 +40,7 @@ export function PlaceFields(listeners: FieldPositionListeners): ReactNode {
   const texts = messages.postEditor;
   return (
     <>
-      <ChipGroup
+      <OptionChips
         label={texts.placeType}
         options={['home', 'venue']}
         optionTexts={texts.placeTypes}
@@ -61,7 +60,7 @@ export function PlaceFields(listeners: FieldPositionListeners): ReactNode {
   );
 }
 
-interface ChipGroupProps<Option extends string> {
+interface OptionChipsProps<Option extends string> {
   readonly label: string;
   readonly options: readonly Option[];
   readonly optionTexts: Readonly<Record<Option, string>>;
@@ -69,30 +68,18 @@ interface ChipGroupProps<Option extends string> {
   readonly onChange: (option: Option) => void;
 }
 
-function ChipGroup<Option extends string>({
+function OptionChips<Option extends string>({
   label,
   options,
   optionTexts,
   value,
   onChange,
-}: ChipGroupProps<Option>): ReactNode {
+}: OptionChipsProps<Option>): ReactNode {
   return (
-    <View>
-      <AppText variant="label">{label}</AppText>
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
-        {options.map((option) => (
-          <Chip
-            key={option}
-            text={optionTexts[option]}
-            isSelected={option === value}
-            onPress={() => onChange(option)}
-          />
-        ))}
-      </View>
-    </View>
+    <ChipGroup label={label}>
+      {options.map((option) => (
+        <Chip key={option} text={optionTexts[option]} isSelected={option === value} onPress={() => onChange(option)} />
+      ))}
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-});
