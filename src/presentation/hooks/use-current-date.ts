@@ -1,22 +1,9 @@
 import { toLocalDate, type LocalDate } from '@domain/platform/local-date';
-import { useAppScope, useUiAdapters } from '@presentation/context/app-context';
-import { useSyncExternalStore } from 'react';
+import { useClockValue } from './use-clock-value';
 
-const DATE_CHECK_INTERVAL_MS = 60_000;
+const UPDATE_INTERVAL_MS = 60_000;
 
-/** The local date. It changes after midnight, also when the app spent the night in the background. */
+/** The local date, which changes after midnight. */
 export function useCurrentDate(): LocalDate {
-  const { clock } = useUiAdapters();
-  const { connection } = useAppScope();
-
-  function subscribe(checkDate: () => void): () => void {
-    const timer = setInterval(checkDate, DATE_CHECK_INTERVAL_MS);
-    const unsubscribe = connection.subscribe(checkDate);
-    return () => {
-      clearInterval(timer);
-      unsubscribe();
-    };
-  }
-
-  return useSyncExternalStore(subscribe, () => toLocalDate(clock.getTimeMs()));
+  return useClockValue(UPDATE_INTERVAL_MS, toLocalDate);
 }

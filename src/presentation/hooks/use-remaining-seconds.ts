@@ -1,17 +1,11 @@
-import { useUiAdapters } from '@presentation/context/app-context';
-import { useSyncExternalStore } from 'react';
+import { millisecondsInSecond } from 'date-fns/constants';
+import { useClockValue } from './use-clock-value';
 
-const MS_PER_SECOND = 1_000;
+const UPDATE_INTERVAL_MS = 250;
 
-/** Counts down to `deadlineMs` on the phone's clock. It reads the clock, so time in the background counts too. */
+/** Counts down to `deadlineMs` on the phone's clock, and stops at 0. */
 export function useRemainingSeconds(deadlineMs: number): number {
-  const { clock } = useUiAdapters();
-  return useSyncExternalStore(subscribeToTicks, () =>
-    Math.max(0, Math.ceil((deadlineMs - clock.getTimeMs()) / MS_PER_SECOND)),
+  return useClockValue(UPDATE_INTERVAL_MS, (currentTimeMs) =>
+    Math.max(0, Math.ceil((deadlineMs - currentTimeMs) / millisecondsInSecond)),
   );
-}
-
-function subscribeToTicks(onTick: () => void): () => void {
-  const timer = setInterval(onTick, MS_PER_SECOND / 4);
-  return () => clearInterval(timer);
 }

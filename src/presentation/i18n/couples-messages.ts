@@ -1,15 +1,14 @@
 import type { Decision } from '@domain/couples/decision';
 import type { SessionEndReason } from '@domain/couples/session-expiry';
+import { secondsInMinute } from 'date-fns/constants';
 import { dishMessages } from './dish-messages';
 import { formatCount } from './format-count';
 
-const SECONDS_PER_MINUTE = 60;
-
 function formatCodeValidity(remainingSeconds: number): string {
   if (remainingSeconds === 0) return 'Кодът изтече';
-  return remainingSeconds < SECONDS_PER_MINUTE
+  return remainingSeconds < secondsInMinute
     ? `Важи още ${formatCount(remainingSeconds, 'секунда', 'секунди')}`
-    : `Важи още ${formatCount(Math.round(remainingSeconds / SECONDS_PER_MINUTE), 'минута', 'минути')}`;
+    : `Важи още ${formatCount(Math.round(remainingSeconds / secondsInMinute), 'минута', 'минути')}`;
 }
 
 function formatEnding(endReason: SessionEndReason, partnerName: string): string {

@@ -1,9 +1,7 @@
 import type { AppError, AppErrorCode, InvalidAddressCause } from '@core/app-error';
 import { MAX_PHOTO_COUNT } from '@domain/posts/post';
+import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 import { formatCount } from './format-count';
-
-const SECONDS_PER_MINUTE = 60;
-const SECONDS_PER_HOUR = 3_600;
 
 const ERROR_TEXTS: Readonly<Record<AppErrorCode, string>> = {
   invalid_argument: 'Нещо във въведеното не е наред. Провери го и опитай пак.',
@@ -54,7 +52,7 @@ export function describeError({ code, cause, retryAfterSeconds }: AppError): str
 }
 
 function formatDelay(seconds: number): string {
-  if (seconds < SECONDS_PER_MINUTE) return formatCount(seconds, 'секунда', 'секунди');
-  if (seconds <= SECONDS_PER_HOUR) return formatCount(Math.ceil(seconds / SECONDS_PER_MINUTE), 'минута', 'минути');
-  return formatCount(Math.ceil(seconds / SECONDS_PER_HOUR), 'час', 'часа');
+  if (seconds < secondsInMinute) return formatCount(seconds, 'секунда', 'секунди');
+  if (seconds <= secondsInHour) return formatCount(Math.ceil(seconds / secondsInMinute), 'минута', 'минути');
+  return formatCount(Math.ceil(seconds / secondsInHour), 'час', 'часа');
 }

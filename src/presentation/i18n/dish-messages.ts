@@ -1,9 +1,8 @@
 import type { CuisineKey } from '@domain/dishes/cuisine';
 import type { HolidayKey } from '@domain/dishes/holiday';
 import type { MoodKey } from '@domain/dishes/mood';
+import { minutesInHour } from 'date-fns/constants';
 import { formatCount } from './format-count';
-
-const MINUTES_PER_HOUR = 60;
 
 const moods: Readonly<Record<MoodKey, { readonly label: string; readonly hint: string }>> = {
   healthyish: { label: 'Уж здравословно', hint: 'Има нещо зелено, значи се брои' },
@@ -43,8 +42,8 @@ const holidays: Readonly<Record<HolidayKey, { readonly name: string; readonly de
 };
 
 function formatDuration(durationMinutes: number): string {
-  const hours = Math.floor(durationMinutes / MINUTES_PER_HOUR);
-  const minutes = durationMinutes % MINUTES_PER_HOUR;
+  const hours = Math.floor(durationMinutes / minutesInHour);
+  const minutes = durationMinutes % minutesInHour;
   if (hours === 0) return `${minutes} мин`;
   return minutes === 0 ? `${hours} ч` : `${hours} ч ${minutes} мин`;
 }

@@ -7,6 +7,7 @@ import { useRequest } from '@presentation/hooks/use-request';
 import { useToast } from '@presentation/hooks/use-toast';
 import { describeError } from '@presentation/i18n/describe-error';
 import { messages } from '@presentation/i18n/messages';
+import { millisecondsInSecond } from 'date-fns/constants';
 import { useState, type ReactNode } from 'react';
 
 interface ResendButtonProps {
@@ -20,7 +21,7 @@ export function ResendButton({ address, initialDelaySeconds, onResent }: ResendB
   const { clock } = useUiAdapters();
   const { showToast } = useToast();
   const { isPending, error, sendRequest } = useRequest();
-  const getDeadlineMs = (delaySeconds: number): number => clock.getTimeMs() + delaySeconds * 1_000;
+  const getDeadlineMs = (delaySeconds: number): number => clock.getTimeMs() + delaySeconds * millisecondsInSecond;
   const [deadlineMs, setDeadlineMs] = useState(() => getDeadlineMs(initialDelaySeconds));
   const remainingSeconds = useRemainingSeconds(deadlineMs);
   const texts = messages.auth.code;
