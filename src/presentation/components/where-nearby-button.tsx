@@ -1,8 +1,6 @@
-import type { Result } from '@core/result';
 import type { Dish } from '@domain/dishes/dish';
 import { useUiAdapters } from '@presentation/context/app-context';
-import { useRequest } from '@presentation/hooks/use-request';
-import { useToast } from '@presentation/hooks/use-toast';
+import { useRequestWithToast } from '@presentation/hooks/use-request-with-toast';
 import { messages } from '@presentation/i18n/messages';
 import type { ReactNode } from 'react';
 import { Button, type ButtonVariant } from './button';
@@ -14,15 +12,10 @@ interface WhereNearbyButtonProps {
 
 export function WhereNearbyButton({ dish, variant = 'secondary' }: WhereNearbyButtonProps): ReactNode {
   const { locationProvider, mapLauncher } = useUiAdapters();
-  const { showToastOnFailure } = useToast();
-  const { isPending, sendRequest } = useRequest();
-
-  async function openMap(): Promise<Result> {
+  const { isPending, sendRequest } = useRequestWithToast(async () => {
     const position = await locationProvider.findPosition();
-    const result = await mapLauncher.openSearch({ query: dish.mapQuery, position });
-    showToastOnFailure(result);
-    return result;
-  }
+    return mapLauncher.openSearch({ query: dish.mapQuery, position });
+  });
 
   return (
     <Button
@@ -30,7 +23,7 @@ export function WhereNearbyButton({ dish, variant = 'secondary' }: WhereNearbyBu
       icon="location-outline"
       label={messages.dishes.whereNearby}
       isBusy={isPending}
-      onPress={() => sendRequest(openMap)}
+      onPress={sendRequest}
     />
   );
 }

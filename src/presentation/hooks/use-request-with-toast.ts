@@ -7,7 +7,7 @@ interface RequestWithToast {
   readonly sendRequest: () => void;
 }
 
-/** For the action of a list row. Its outcome is a toast, which also shows when the action has removed the row. */
+/** For a control without an error text of its own. The outcome is a toast, also after the control has unmounted. */
 export function useRequestWithToast(request: () => Promise<Result>, successText?: string): RequestWithToast {
   const { isPending, sendRequest } = useRequest();
   const { showToast, showToastOnFailure } = useToast();

@@ -1,4 +1,5 @@
 import type { SessionView } from '@domain/couples/session-view';
+import { playSuccessHaptic } from '@presentation/adapters/haptics';
 import { findDishes } from '@presentation/components/find-dishes';
 import { useAppScope, useUserScope } from '@presentation/context/app-context';
 import { useSession } from '@presentation/hooks/use-session';
@@ -6,7 +7,6 @@ import { useToast } from '@presentation/hooks/use-toast';
 import { messages } from '@presentation/i18n/messages';
 import type { StackParamList, TabParamList } from '@presentation/navigation/routes';
 import { useNavigation, type NavigationContainerRef } from '@react-navigation/native';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useStore } from 'zustand';
@@ -92,8 +92,7 @@ function useDecisionEvents(): void {
       showToast(messages.couples.formatNewMatches(dishNames));
       void couples.dismissDecision();
     }
-    // Haptics are optional, so a failure is ignored.
-    notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
+    playSuccessHaptic();
   });
 
   useEffect(() => {

@@ -1,8 +1,8 @@
-import { catchAsResult, type Result } from '@core/result';
+import { type Result } from '@core/result';
+import { playSuccessHaptic } from '@presentation/adapters/haptics';
 import { useUserScope } from '@presentation/context/app-context';
 import { useToast } from '@presentation/hooks/use-toast';
 import { useNavigation } from '@react-navigation/native';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 
 interface SaveFeedback {
@@ -28,7 +28,7 @@ export function useSaveFeedback(savedText: string): SaveFeedback {
 
   function showFeedback(): void {
     if (hasNewPersonality) {
-      void catchAsResult('unexpected', () => notificationAsync(NotificationFeedbackType.Success));
+      playSuccessHaptic();
       navigation.navigate('Personality');
     } else {
       showToast(savedText);

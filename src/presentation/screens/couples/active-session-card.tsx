@@ -7,11 +7,12 @@ import { ConfirmationDialog } from '@presentation/components/confirmation-dialog
 import { SwipeProgress } from '@presentation/components/couples/swipe-progress';
 import { ErrorText } from '@presentation/components/error-text';
 import { useUserScope } from '@presentation/context/app-context';
+import { useConfirmation } from '@presentation/hooks/use-confirmation';
 import { useRequest } from '@presentation/hooks/use-request';
 import { describeError } from '@presentation/i18n/describe-error';
 import { messages } from '@presentation/i18n/messages';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
 interface ActiveSessionCardProps {
   readonly session: SessionView;
@@ -22,13 +23,8 @@ export function ActiveSessionCard({ session, partner }: ActiveSessionCardProps):
   const navigation = useNavigation();
   const { couples } = useUserScope();
   const leaveRequest = useRequest();
-  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const confirmation = useConfirmation(() => leaveRequest.sendRequest(() => couples.leaveSession(session.id)));
   const texts = messages.couples.active;
-
-  function leaveSession(): void {
-    setIsDialogVisible(false);
-    leaveRequest.sendRequest(() => couples.leaveSession(session.id));
-  }
 
   return (
     <Card>
@@ -42,17 +38,15 @@ export function ActiveSessionCard({ session, partner }: ActiveSessionCardProps):
           variant="secondary"
           label={texts.leave}
           isBusy={leaveRequest.isPending}
-          onPress={() => setIsDialogVisible(true)}
+          onPress={confirmation.openDialog}
         />
         <Button label={texts.resume} onPress={() => navigation.navigate('SwipeDeck')} />
       </ButtonRow>
       <ConfirmationDialog
-        isVisible={isDialogVisible}
+        {...confirmation.dialogProps}
         title={texts.leaveTitle}
         description={texts.leaveDescription}
         confirmLabel={texts.leaveConfirm}
-        onConfirm={leaveSession}
-        onClose={() => setIsDialogVisible(false)}
       />
     </Card>
   );
