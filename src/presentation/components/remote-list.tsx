@@ -1,17 +1,19 @@
 import type { ListItem, PaginatedListState } from '@application/paging/paginated-list';
 import { isConnectionError, type AppError } from '@core/app-error';
 import { useAppScope } from '@presentation/context/app-context';
+import { useRefresh } from '@presentation/hooks/use-refresh';
 import { describeError } from '@presentation/i18n/describe-error';
 import { messages } from '@presentation/i18n/messages';
 import { SPACING } from '@presentation/theme/measures';
 import { useColors } from '@presentation/theme/use-colors';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactNode } from 'react';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from './button';
 import { ErrorText } from './error-text';
+import { ListRefreshControl } from './list-refresh-control';
 import { Notice } from './notice';
 import { SkeletonList } from './skeleton-list';
 import { StatusView } from './status-view';
@@ -42,20 +44,15 @@ export function RemoteList<Item extends ListItem>({
 }: RemoteListProps<Item>): ReactNode {
   const colors = useColors();
   const isOnline = useStore(useAppScope().connection, (connection) => connection.isOnline);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isRefreshing, startRefresh } = useRefresh(onRefresh);
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
 
   const firstPageError = failure?.page === 'first' ? failure.error : null;
   const refreshError: AppError | null = isOnline ? firstPageError : { code: 'offline' };
 
-  function refresh(): void {
-    setIsRefreshing(true);
-    void onRefresh().then(() => setIsRefreshing(false));
-  }
-
   function renderEmptyState(): ReactNode {
-    if (refreshError) return <LoadErrorView error={refreshError} isRetrying={isRefreshing} onRetry={refresh} />;
+    if (refreshError) return <LoadErrorView error={refreshError} isRetrying={isRefreshing} onRetry={startRefresh} />;
     return isLoaded ? emptyView : <SkeletonList rowCount={SKELETON_ROW_COUNT} rowHeight={skeletonRowHeight} />;
   }
 
@@ -91,15 +88,7 @@ export function RemoteList<Item extends ListItem>({
         contentContainerStyle={styles.fill}
         ListEmptyComponent={<View style={[styles.row, styles.fill]}>{renderEmptyState()}</View>}
         ListFooterComponent={<View style={styles.footer}>{renderFooter()}</View>}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refresh}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.card}
-          />
-        }
+        refreshControl={<ListRefreshControl refreshing={isRefreshing} onRefresh={startRefresh} />}
         onEndReached={() => void onLoadMore?.()}
         onEndReachedThreshold={1}
         // By default FlashList keeps the visible rows in place, which would leave a new first row off screen.

@@ -1,9 +1,10 @@
 import type { CookEntry } from '@domain/journal/cook-entry';
 import { AppText } from '@presentation/components/app-text';
+import { ListRefreshControl } from '@presentation/components/list-refresh-control';
 import { PersonalityBanner } from '@presentation/components/personality/personality-banner';
 import { useUserScope } from '@presentation/context/app-context';
 import { useCurrentDate } from '@presentation/hooks/use-current-date';
-import { useRequest } from '@presentation/hooks/use-request';
+import { useRefresh } from '@presentation/hooks/use-refresh';
 import { messages } from '@presentation/i18n/messages';
 import { SPACING } from '@presentation/theme/measures';
 import { useScrollToTop } from '@react-navigation/native';
@@ -22,7 +23,7 @@ export function EntryList({ onSelect }: { readonly onSelect: (entry: CookEntry) 
   const unsyncedEntryIds = useStore(journal, (state) => state.unsyncedEntryIds);
   const hasPersonality = useStore(journal, (state) => state.personality !== null);
   const currentDate = useCurrentDate();
-  const refreshRequest = useRequest();
+  const { isRefreshing, startRefresh } = useRefresh(journal.refreshEntries);
   const listRef = useRef<FlashListRef<CookEntry>>(null);
   useScrollToTop(listRef);
 
@@ -54,8 +55,7 @@ export function EntryList({ onSelect }: { readonly onSelect: (entry: CookEntry) 
         </View>
       }
       ListFooterComponent={<View style={styles.cards}>{!hasPersonality && <StatisticsCards />}</View>}
-      refreshing={refreshRequest.isPending}
-      onRefresh={() => refreshRequest.sendRequest(journal.refreshEntries)}
+      refreshControl={<ListRefreshControl refreshing={isRefreshing} onRefresh={startRefresh} />}
       maintainVisibleContentPosition={{ disabled: true }}
     />
   );
