@@ -21,6 +21,8 @@ export interface PreviewPhone {
   readonly fill: (label: string, text: string) => Promise<void>;
   readonly openTab: (label: string) => Promise<void>;
   readonly waitForText: (text: string | RegExp) => Promise<void>;
+  /** Starts the app again at its first screen. Storage remains. */
+  readonly restart: () => Promise<void>;
   /** From the first slide to Home, without an account. */
   readonly continueAsGuest: () => Promise<void>;
   /** From the first slide to Home, through the real code flow. */
@@ -56,6 +58,9 @@ export async function openPreviewPhone(
     fill: (label, text) => page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text),
     openTab: (label) => phone.press(label, 'tab'),
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    restart: async () => {
+      await page.goto(preview.url);
+    },
     continueAsGuest: async () => {
       await phone.press('Пропусни');
       await phone.press('Продължи без профил');

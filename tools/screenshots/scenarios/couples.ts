@@ -86,7 +86,7 @@ async function restartWithStoredState(phone: ScenarioPhone, key: string, state: 
     (item) => (item.json === null ? sessionStorage.removeItem(item.key) : sessionStorage.setItem(item.key, item.json)),
     { key, json },
   );
-  await phone.page.goto(new URL(phone.page.url()).origin);
+  await phone.restart();
   await phone.openTab('За двама');
 }
 

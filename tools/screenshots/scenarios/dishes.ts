@@ -11,7 +11,7 @@ export async function runScenario({ openPhone }: ScenarioContext): Promise<void>
   await phone.capture('suggestion');
   await phone.press('Не ми го предлагай повече');
   await phone.capture('suggestion-hidden');
-  await phone.page.goto(new URL('/', phone.page.url()).href);
+  await phone.restart();
 
   await phone.press('Какво не ядеш');
   await phone.press('Вегетарианско', 'checkbox');
@@ -32,7 +32,7 @@ export async function runScenario({ openPhone }: ScenarioContext): Promise<void>
   await phone.capture('recipe-steps');
 
   await phone.page.clock.setSystemTime('2027-12-23T12:00:00');
-  await phone.page.goto(new URL('/', phone.page.url()).href);
+  await phone.restart();
   await phone.waitForText('Утре е Бъдни вечер');
   await phone.capture('home-holidays');
   await phone.press('Утре е Бъдни вечер');

@@ -123,7 +123,7 @@ async function capturePublishing(phone: ScenarioPhone): Promise<void> {
   await phone.waitForText('Снимките не се качиха');
   await phone.capture('post-editor-failed');
 
-  await phone.page.reload();
+  await phone.restart();
   await phone.openTab('Публикации');
   await phone.waitForText('Кебапчета');
   await phone.capture('feed-failed-draft');
@@ -133,7 +133,7 @@ async function capturePublishing(phone: ScenarioPhone): Promise<void> {
   await phone.press('Опитай пак');
   await phone.waitForText('Публикувано.');
   await phone.capture('feed-published');
-  await phone.page.reload();
+  await phone.restart();
 }
 
 async function captureOwnPost(phone: ScenarioPhone, authorId: string): Promise<void> {

@@ -3,7 +3,7 @@ import { personalityMessages } from '@presentation/i18n/personality-messages';
 import { FieldValue } from 'firebase-admin/firestore';
 import path from 'node:path';
 import sharp from 'sharp';
-import { seedJournal, EIGHT_WEEK_JOURNAL, type SeedEntry } from '../../../dev/seed/seed-journals';
+import { EIGHT_WEEK_JOURNAL, seedJournal, type SeedEntry } from '../../../dev/seed/seed-journals';
 import { getAdmin } from '../../../tests/support/backend/admin';
 import { createTestUser } from '../../../tests/support/backend/test-users';
 import type { ScenarioContext, ScenarioPhone } from '../scenario';
@@ -130,7 +130,7 @@ async function captureFailures({ phone, userId }: OpenJournal): Promise<void> {
   await phone.capture('journal-restore-failed');
 
   await phone.page.evaluate((key) => sessionStorage.setItem(key, 'corrupt'), `${userId}/journal/months/2026-12`);
-  await phone.page.reload();
+  await phone.restart();
   await phone.openTab('Дневник');
   await phone.waitForText('Не успяхме да прочетем');
   await phone.capture('journal-unreadable');
