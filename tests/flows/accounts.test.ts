@@ -6,10 +6,10 @@ import { getAdmin } from '../support/backend/admin';
 import { createWrongCode, receiveSignInCode } from '../support/backend/inbox';
 import { createTestUser } from '../support/backend/test-users';
 import { createUniqueEmailAddress, createUniquePhoneNumber } from '../support/backend/unique-addresses';
-import { launchPhone } from '../support/phone/phone';
+import { launchPhone, type LaunchOptions } from '../support/phone/phone';
 import { openSignIn, requestCodeOnScreen, signInOnScreen, signOutOnScreen } from '../support/steps/account-steps';
 
-async function launchAtSignIn(options?: Parameters<typeof launchPhone>[0]) {
+async function launchAtSignIn(options?: LaunchOptions) {
   const phone = await launchPhone(options);
   await openSignIn(phone);
   return phone;

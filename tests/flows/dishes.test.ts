@@ -65,14 +65,20 @@ describe('a recipe', () => {
     return phone;
   }
 
-  it('opens from Suggestion and keeps the screen awake', async () => {
-    jest.mocked(useKeepAwake).mockClear();
+  it('opens from Suggestion', async () => {
     const phone = await launchPhone();
     await phone.press('Българско');
 
     await phone.press('Виж рецептата');
 
     expect(await phone.findByText('Приготвяне')).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake', async () => {
+    jest.mocked(useKeepAwake).mockClear();
+
+    await launchAtBanitsa();
+
     expect(useKeepAwake).toHaveBeenCalled();
   });
 

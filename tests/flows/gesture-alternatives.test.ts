@@ -41,8 +41,7 @@ describe('the Refresh button', () => {
   it('shows a block from another phone', async () => {
     const user = await createTestUser();
     const phone = await launchPhone({ user });
-    await phone.openTab('Профил');
-    await phone.press('Блокирани потребители');
+    await openProfileList(phone, 'Блокирани потребители');
     await phone.findByText('Нямаш блокирани потребители');
     await getAdmin()
       .firestore.doc(`users/${user.userId}/blockedUsers/georgi`)

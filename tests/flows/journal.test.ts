@@ -1,8 +1,9 @@
 import { failWith, succeed } from '@core/result';
-import { fireEvent, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { getAdmin } from '../support/backend/admin';
 import { createTestUser, type TestUser } from '../support/backend/test-users';
 import { launchPhone } from '../support/phone/phone';
+import { signOutOnScreen } from '../support/steps/account-steps';
 import { launchJournal, openCookLog, readServerEntries } from '../support/steps/journal-steps';
 
 const FIVE_ENTRIES = ['banitsa', 'banitsa', 'banitsa', 'ramen', 'sushi'].map((dishId) => ({ dishId }));
@@ -157,23 +158,33 @@ describe('sync with Firestore', () => {
     const { phone, fetchPage } = await launchWithFailedRestore();
 
     fetchPage.mockResolvedValue(succeed({ entries: [], endCursor: null, hasNextPage: false }));
-    fireEvent.press(phone.getByRole('button', { name: 'Опитай пак' }));
+    await phone.press('Опитай пак');
 
     await waitFor(() => expect(phone.queryAllByText(/записи от друг телефон/).length).toBe(0));
   });
 
-  it('names an unsynced entry at sign-out and pushes it after the next sign-in', async () => {
+  async function launchWithUnsyncedEntry() {
     const { phone, user } = await launchJournal();
     phone.setNetwork('offline');
     await openCookLog(phone, 'Баница');
     await phone.press('Запази');
     await phone.findByText('Записано в дневника');
+    return { phone, user };
+  }
+
+  it('names an unsynced entry at sign-out', async () => {
+    const { phone } = await launchWithUnsyncedEntry();
     await phone.openTab('Профил');
 
     await phone.press('Излез');
+
     expect(await phone.findByText(/^1 промяна в дневника още не е синхронизирана/)).toBeOnTheScreen();
-    await phone.press('Да, излез');
-    await phone.findByRole('button', { name: 'Влез' });
+  });
+
+  it('pushes an entry that was unsynced at sign-out after the next sign-in', async () => {
+    const { phone, user } = await launchWithUnsyncedEntry();
+    await signOutOnScreen(phone);
+
     phone.setNetwork('online');
     await phone.restart({ user });
 

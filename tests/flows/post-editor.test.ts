@@ -6,7 +6,7 @@ import { seedMediaConfig } from '../../dev/seed/seed-media-config';
 import { getAdmin } from '../support/backend/admin';
 import { createUniqueCity, readPostsOfAuthor } from '../support/backend/test-posts';
 import { createTestUser } from '../support/backend/test-users';
-import { launchPhone } from '../support/phone/phone';
+import { launchPhone, type LaunchOptions } from '../support/phone/phone';
 import { readFakeImage, writeFakeImage } from '../support/photos/fake-image-manipulator';
 import { buildPermission, buildPickerResult, setNextGallerySelection } from '../support/photos/picker-results';
 import { fillRequiredFields, filterFeedByCity } from '../support/steps/post-steps';
@@ -16,7 +16,7 @@ const picker = jest.mocked(ImagePicker);
 beforeAll(() => seedMediaConfig(getAdmin()));
 
 /** Opens New post from a feed that is filtered by a city of its own. */
-async function launchEditor(options: Parameters<typeof launchPhone>[0] = {}) {
+async function launchEditor(options: LaunchOptions = {}) {
   const user = await createTestUser();
   const phone = await launchPhone({ user, ...options });
   const cityName = createUniqueCity().city;
@@ -36,7 +36,7 @@ async function launchEditor(options: Parameters<typeof launchPhone>[0] = {}) {
   return { user, phone, cityName, publishPost };
 }
 
-it('publishes every field and leads to Post detail', async () => {
+it('publishes every field', async () => {
   const { phone, publishPost } = await launchEditor();
   await fillRequiredFields(phone, { cityName: '6umen' });
   await phone.press('Шумен, обл. Шумен');
@@ -50,7 +50,6 @@ it('publishes every field and leads to Post detail', async () => {
 
   const { posts } = await publishPost();
 
-  expect(await phone.findByRole('heading', { name: 'Мусака' })).toBeOnTheScreen();
   expect(posts).toMatchObject([
     {
       dishName: 'Мусака',
@@ -63,6 +62,15 @@ it('publishes every field and leads to Post detail', async () => {
       recipe: { ingredients: ['1.5 кг картофи', '2 яйца'], steps: ['Нарежи.', 'Изпечи.'], servings: 6 },
     },
   ]);
+});
+
+it('leads to Post detail after publishing', async () => {
+  const { phone, publishPost } = await launchEditor();
+  await fillRequiredFields(phone);
+
+  await publishPost();
+
+  expect(await phone.findByRole('heading', { name: 'Мусака' })).toBeOnTheScreen();
 });
 
 it('returns from a published post to a feed that has the post and no draft', async () => {

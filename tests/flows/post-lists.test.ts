@@ -39,7 +39,7 @@ async function launchFeed({ isAuthor = false, isSaved = false } = {}, overrides:
 }
 
 /** Starts on the feed. Returns how often the feed, My posts and Saved recipes show `dishName`. */
-async function countInEveryList(phone: Phone, dishName: string): Promise<number[]> {
+async function countDishInEveryList(phone: Phone, dishName: string): Promise<number[]> {
   await phone.findByLabelText('Търси по град');
   const counts = [phone.queryAllByText(dishName).length];
   for (const title of ['Моите публикации', 'Запазени рецепти'] as const) {
@@ -86,7 +86,8 @@ describe('the feed', () => {
 
 describe('a list that fails to load', () => {
   const LAST_PAGE = succeed({ items: [buildPost({ id: 'last', dishName: 'Таратор' })], loadNextPage: null });
-  const failOnce = () => jest.fn().mockResolvedValueOnce(failWith('unexpected')).mockResolvedValue(LAST_PAGE);
+  const createLoaderFailingOnce = () =>
+    jest.fn().mockResolvedValueOnce(failWith('unexpected')).mockResolvedValue(LAST_PAGE);
 
   async function openFeed(listPosts: jest.Mock) {
     const phone = await launchPhone({
@@ -98,7 +99,7 @@ describe('a list that fails to load', () => {
   }
 
   it('shows an error, and loads on Retry', async () => {
-    const phone = await openFeed(failOnce());
+    const phone = await openFeed(createLoaderFailingOnce());
     await phone.findByText('Списъкът не се зареди');
 
     await phone.press('Опитай пак');
@@ -107,7 +108,7 @@ describe('a list that fails to load', () => {
   });
 
   it('keeps its posts when the next page fails, and appends that page on Retry', async () => {
-    const firstPage = succeed({ items: [buildPost()], loadNextPage: failOnce() });
+    const firstPage = succeed({ items: [buildPost()], loadNextPage: createLoaderFailingOnce() });
     const phone = await openFeed(jest.fn().mockResolvedValue(firstPage));
 
     await phone.press('Опитай пак');
@@ -117,7 +118,7 @@ describe('a list that fails to load', () => {
   });
 
   it('says that it is offline, and loads after a reconnect', async () => {
-    const phone = await openFeed(failOnce());
+    const phone = await openFeed(createLoaderFailingOnce());
     await phone.findByText('Списъкът не се зареди');
 
     phone.setNetwork('offline');
@@ -177,7 +178,7 @@ describe('an author', () => {
     phone.setNetwork('offline');
     await phone.press('Назад');
 
-    expect(await countInEveryList(phone, 'Гювеч')).toEqual([1, 1, 1]);
+    expect(await countDishInEveryList(phone, 'Гювеч')).toEqual([1, 1, 1]);
   });
 
   it('sees a deletion in every list at once, even offline', async () => {
@@ -190,7 +191,7 @@ describe('an author', () => {
     await phone.press('Изтрий');
 
     await phone.findByText('Ще изтрием публикацията, щом имаш връзка');
-    expect(await countInEveryList(phone, 'Мусака')).toEqual([0, 0, 0]);
+    expect(await countDishInEveryList(phone, 'Мусака')).toEqual([0, 0, 0]);
   });
 
   it('deletes a post with its photos and its saved-recipe links', async () => {

@@ -29,7 +29,7 @@ const PROXY_MODES: Record<NetworkMode, ProxyMode> = {
   repliesHeld: 'requestsOnly',
 };
 
-interface LaunchOptions {
+export interface LaunchOptions {
   /** Signs this user in before the first render. Later launches restore the sign-in from storage. */
   user?: TestUser;
   /** Leaves onboarding uncompleted. */

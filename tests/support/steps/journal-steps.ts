@@ -1,13 +1,10 @@
 import { seedJournal, type SeedEntry } from '../../../dev/seed/seed-journals';
 import { getAdmin } from '../backend/admin';
 import { createTestUser, type TestUser } from '../backend/test-users';
-import { launchPhone, type Phone } from '../phone/phone';
+import { launchPhone, type LaunchOptions, type Phone } from '../phone/phone';
 
 /** Signs in a new user whose server journal holds `entries`, and opens Journal once they are restored. */
-export async function launchJournal(
-  entries: readonly SeedEntry[] = [],
-  options: Parameters<typeof launchPhone>[0] = {},
-) {
+export async function launchJournal(entries: readonly SeedEntry[] = [], options: LaunchOptions = {}) {
   const user = await createTestUser();
   await seedJournal(getAdmin(), user.userId, entries);
   const phone = await launchPhone({ ...options, user });

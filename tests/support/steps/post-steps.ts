@@ -16,7 +16,9 @@ export async function openNewPost(phone: Phone): Promise<void> {
   await phone.press('Нова публикация');
 }
 
-export async function openProfileList(phone: Phone, title: 'Моите публикации' | 'Запазени рецепти'): Promise<void> {
+type ProfileListTitle = 'Моите публикации' | 'Запазени рецепти' | 'Блокирани потребители';
+
+export async function openProfileList(phone: Phone, title: ProfileListTitle): Promise<void> {
   await phone.openTab('Профил');
   await phone.press(title);
 }
