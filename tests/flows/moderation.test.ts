@@ -1,3 +1,4 @@
+import { failWith } from '@core/result';
 import { SAMPLE_RECIPE } from '@domain/posts/__fixtures__/posts';
 import type { Post } from '@domain/posts/post';
 import { DeviceEventEmitter } from 'react-native';
@@ -13,7 +14,7 @@ import {
 } from '../support/backend/test-posts';
 import { createTestReport, readReportsOfPost } from '../support/backend/test-reports';
 import { createTestUser, type TestUser } from '../support/backend/test-users';
-import { launchPhone } from '../support/phone/phone';
+import { launchPhone, type LaunchOptions } from '../support/phone/phone';
 import {
   blockAuthor,
   findModeratedPost,
@@ -51,8 +52,8 @@ async function launchModerator() {
 }
 
 /** Opens the user's Мусака in the editor and renames it to Гювеч. */
-async function launchWithUnsentEdit(user: TestUser) {
-  const phone = await launchPhone({ user });
+async function launchWithUnsentEdit(user: TestUser, options: LaunchOptions = {}) {
+  const phone = await launchPhone({ ...options, user });
   await openProfileList(phone, 'Моите публикации');
   await phone.press('Мусака');
   await phone.press('Редактирай публикацията');
@@ -295,5 +296,25 @@ describe('a suspended user', () => {
 
     await phone.findByRole('button', { name: 'Редактирай публикацията' });
     expect(phone.getByText(SUSPENSION_TEXT)).toBeOnTheScreen();
+  });
+
+  it('reads on the card of a refused draft that posting is suspended, in place of Retry', async () => {
+    const user = await createTestUser();
+    await createTestPost({ authorId: user.userId });
+    // The refusal is fixed, because it must arrive before the suspension replaces the editor.
+    const phone = await launchWithUnsentEdit(user, {
+      overrideAdapters: ({ postService }) => ({
+        postService: { ...postService, writePost: async () => failWith('forbidden') },
+      }),
+    });
+    await phone.press('Запази промените');
+    await phone.findByText(/^Нямаш права/);
+    await getUserReference(user).update({ isSuspended: true });
+    await phone.findByText(SUSPENSION_TEXT);
+
+    await phone.press('Назад');
+
+    expect(await phone.findByRole('alert')).toHaveTextContent('Публикуването ти е спряно');
+    expect(phone.queryByText('Опитай пак')).toBeNull();
   });
 });

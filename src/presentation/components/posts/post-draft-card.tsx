@@ -4,11 +4,13 @@ import { Button } from '@presentation/components/button';
 import { ButtonRow } from '@presentation/components/button-row';
 import { Card } from '@presentation/components/card';
 import { ConfirmationDialog } from '@presentation/components/confirmation-dialog';
+import { ErrorText } from '@presentation/components/error-text';
 import { Icon } from '@presentation/components/icon';
 import { Touchable } from '@presentation/components/touchable';
 import { useUserScope } from '@presentation/context/app-context';
 import { useConfirmation } from '@presentation/hooks/use-confirmation';
 import { usePublishDraft } from '@presentation/hooks/use-publish-draft';
+import { useSuspensionText } from '@presentation/hooks/use-suspension-text';
 import { messages } from '@presentation/i18n/messages';
 import { RADIUS, SPACING } from '@presentation/theme/measures';
 import { useNavigation } from '@react-navigation/native';
@@ -17,12 +19,13 @@ import { StyleSheet, View } from 'react-native';
 import { PostPhoto } from './post-photo';
 import { PublishStatus } from './publish-status';
 
-/** An unfinished or failed post or edit, with the actions that finish or drop it. */
+/** An unfinished or failed post or edit, with the actions that finish or discard it. */
 export function PostDraftCard({ draft }: { readonly draft: PostDraft }): ReactNode {
   const navigation = useNavigation();
   const { publishing } = useUserScope();
   const { attempt, publishDraft } = usePublishDraft(draft);
   const isPending = attempt?.status === 'pending';
+  const isSuspended = useSuspensionText() !== null;
   const discarding = useConfirmation(() => void publishing.discardDraft(draft));
   const texts = messages.postEditor.draft;
   const status = isPending ? texts.pending : describeDraft(draft);
@@ -31,6 +34,12 @@ export function PostDraftCard({ draft }: { readonly draft: PostDraft }): ReactNo
   function openEditor(): void {
     navigation.navigate('PostEditor', { postId: draft.postId });
   }
+
+  const finishButton = draft.isSubmitted ? (
+    <Button label={messages.common.retry} onPress={() => void publishDraft()} />
+  ) : (
+    <Button label={texts.resume} onPress={openEditor} />
+  );
 
   return (
     <Card style={styles.card}>
@@ -51,15 +60,15 @@ export function PostDraftCard({ draft }: { readonly draft: PostDraft }): ReactNo
         </View>
         <Icon name="chevron-forward" color="mutedText" />
       </Touchable>
-      <PublishStatus attempt={attempt} />
+      {isSuspended && attempt?.status === 'failed' ? (
+        <ErrorText text={messages.moderation.suspension.title} />
+      ) : (
+        <PublishStatus attempt={attempt} />
+      )}
       {!isPending && (
         <ButtonRow>
           <Button variant="secondary" label={texts.discard} onPress={discarding.openDialog} />
-          {draft.isSubmitted ? (
-            <Button label={messages.common.retry} onPress={() => void publishDraft()} />
-          ) : (
-            <Button label={texts.resume} onPress={openEditor} />
-          )}
+          {!isSuspended && finishButton}
         </ButtonRow>
       )}
       <ConfirmationDialog
