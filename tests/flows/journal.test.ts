@@ -154,6 +154,14 @@ describe('sync with Firestore', () => {
     expect(phone.queryByText('Още нищо не е сготвено')).toBeNull();
   });
 
+  it('does not show the personality as locked in Profile before the restore', async () => {
+    const { phone } = await launchWithFailedRestore();
+
+    await phone.openTab('Профил');
+
+    expect(await phone.findByLabelText(/^Кулинарната ти личност/)).toHaveAccessibleName(/щом заредим дневника$/);
+  });
+
   it('explains a failed restore until a retry succeeds', async () => {
     const { phone, fetchPage } = await launchWithFailedRestore();
 

@@ -53,6 +53,7 @@ export const personalityMessages = {
   types,
   title: 'Твоята личност',
   label: 'Кулинарната ти личност',
+  unknown: 'Ще я видиш, щом заредим дневника',
   lockedTitle: 'Личността ти още къкри',
   lockedDescription: 'Има шест кулинарни личности. Коя е твоята, зависи от настроенията, с които готвиш.',
   formatRemainingCooks: (cookCount: number): string =>

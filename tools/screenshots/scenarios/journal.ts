@@ -128,6 +128,8 @@ async function captureFullJournal(phone: ScenarioPhone): Promise<void> {
 async function captureFailures({ phone, userId }: OpenJournal): Promise<void> {
   await phone.waitForText('Опитай пак');
   await phone.capture('journal-restore-failed');
+  await phone.openTab('Профил');
+  await phone.capture('profile-restore-failed');
 
   await phone.page.evaluate((key) => sessionStorage.setItem(key, 'corrupt'), `${userId}/journal/months/2026-12`);
   await phone.restart();

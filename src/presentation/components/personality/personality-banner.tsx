@@ -21,7 +21,10 @@ export function PersonalityBanner(): ReactNode {
   const { journal } = useUserScope();
   const type = useStore(journal, (state) => state.personality?.type);
   const cookCount = useStore(journal, (state) => state.entries.length);
+  const isJournalComplete = useStore(journal, (state) => state.isLoaded && state.isRestored && !state.loadError);
   const navigation = useNavigation();
+
+  if (!type && !isJournalComplete) return <UnknownBanner />;
   return (
     <Touchable
       label={`${texts.label}: ${type ? texts.types[type].name : texts.formatRemainingCooks(cookCount)}`}
@@ -29,6 +32,21 @@ export function PersonalityBanner(): ReactNode {
     >
       {type ? <UnlockedBanner type={type} /> : <LockedBanner cookCount={cookCount} />}
     </Touchable>
+  );
+}
+
+/** The entries that are still missing may unlock the personality, so it shows no progress. */
+function UnknownBanner(): ReactNode {
+  return (
+    <Card accessible aria-label={`${texts.label}: ${texts.unknown}`} style={[styles.card, styles.row]}>
+      <Icon name="hourglass-outline" size={24} color="accent" />
+      <View style={styles.texts}>
+        <AppText variant="caption" color="mutedText">
+          {texts.label}
+        </AppText>
+        <AppText variant="label">{texts.unknown}</AppText>
+      </View>
+    </Card>
   );
 }
 
