@@ -74,6 +74,14 @@ it('names the setting to relax when the host allows no dish', async () => {
   expect(host.queryByText('Създай код')).toBeNull();
 });
 
+it('leads to the settings when the host has hidden every dish', async () => {
+  const host = await launchPartner('Мира', { visibleDishIds: [] });
+
+  await host.press('Промени настройките');
+
+  expect(await host.findByText('Скрити ястия')).toBeOnTheScreen();
+});
+
 it("opens one shared session for two hosts who enter each other's code at once", async () => {
   const mira = await launchPartner('Мира');
   const georgi = await launchPartner('Георги');

@@ -1,21 +1,20 @@
 import type { Result } from '@core/result';
-import { DISHES } from '@domain/dishes/catalogue/dishes';
-import { findRestrictiveSettings } from '@domain/dishes/dish-preferences';
 import { MOOD_KEYS, type MoodKey } from '@domain/dishes/mood';
-import { filterDishesByMood } from '@domain/dishes/suggestion';
 import { AppText } from '@presentation/components/app-text';
+import { Button } from '@presentation/components/button';
 import { Card } from '@presentation/components/card';
 import { Chip, ChipRow } from '@presentation/components/chip';
 import { ErrorText } from '@presentation/components/error-text';
 import { Notice } from '@presentation/components/notice';
 import { SubmitButton } from '@presentation/components/submit-button';
-import { useAppScope, useUserScope } from '@presentation/context/app-context';
+import { useUserScope } from '@presentation/context/app-context';
+import { useRelaxationAdvice } from '@presentation/hooks/use-relaxation-advice';
 import { useRequest } from '@presentation/hooks/use-request';
 import { describeError } from '@presentation/i18n/describe-error';
 import { messages } from '@presentation/i18n/messages';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { DishPair } from './dish-pair';
 import { useAllowedDishIds } from './use-allowed-dish-ids';
 
@@ -69,7 +68,13 @@ export function CreateCard({ hasIllustration, onCreated }: CreateCardProps): Rea
 }
 
 function EmptyDeckNotice({ moodFilter }: { readonly moodFilter: MoodKey | null }): ReactNode {
-  const preferences = useStore(useAppScope().dishPreferences);
-  const settings = findRestrictiveSettings(filterDishesByMood(DISHES, moodFilter), preferences);
-  return <Notice text={messages.diets.formatRelaxationAdvice(settings)} />;
+  const navigation = useNavigation();
+  const advice = useRelaxationAdvice(moodFilter);
+
+  return (
+    <>
+      <Notice text={advice} />
+      <Button label={messages.diets.changeSettings} onPress={() => navigation.navigate('DietSettings')} />
+    </>
+  );
 }
