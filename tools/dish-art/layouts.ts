@@ -97,7 +97,7 @@ export function serveInDeepPlate(setting: VesselSetting): Scene {
 }
 
 /** The floor is at 0. The food has a radius of 370, or of 420 by 270 on an oval. */
-export function serveOnPlate(setting: VesselSetting & { shape?: 'round' | 'oval' }): Scene {
+export function serveOnPlate(setting: VesselSetting & { shape?: 'oval' }): Scene {
   const outline = setting.shape === 'oval' ? OVAL : createCircle(462);
   return serveInVessel(setting, { outline, depth: 26, rimWidth: 58, wallWidth: 48, fillLevel: 0 });
 }

@@ -30,7 +30,7 @@ export function createOutlinePoints(random: Random, [radiusX, radiusY]: Point, j
   });
 }
 
-export function buildBlob(random: Random, radiusX: number, radiusY = radiusX, jitter = 0.2, pointCount = 9): string {
+export function buildBlob(random: Random, radiusX: number, radiusY: number, jitter = 0.2, pointCount = 9): string {
   return buildClosedSpline(createOutlinePoints(random, [radiusX, radiusY], jitter, pointCount));
 }
 

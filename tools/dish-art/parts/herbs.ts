@@ -38,14 +38,12 @@ export function defineLeaf(color: string, veinColor: string, width: number, glos
   });
 }
 
-export const createCinnamonStick: PartFactory = () => ({
+const createCinnamonStick: PartFactory = () => ({
   size: [290, 48],
   markup: svg.drawRectangle(ORIGIN, [290, 46], '#96481e', 6) + svg.strokePath('M-143 4L143 -5', '#48200c', 4),
   relief: svg.strokePath('M-143 4L143 -5', '#000', 7),
   material: { thickness: 20, bevel: 20, gloss: 0.2, reliefDepth: 9, reliefBlur: 2, streaks: ['#5c280e', 120, 4, 0.7] },
 });
-
-export const CINNAMON_COLOR = '#94481a';
 
 const DILL_COLORS = ['#2f7226', '#458a2c'];
 
@@ -162,3 +160,5 @@ export const SPRIGS = {
   basil: defineLeafCluster(createBasilLeaf),
   mint: defineLeafCluster(createMintLeaf),
 };
+
+export const CINNAMON = { stick: createCinnamonStick, powderColor: '#94481a' };

@@ -9,7 +9,7 @@ import { defineBroth, defineCream, WET } from './generic/surfaces';
 import { WALNUT } from './nuts';
 
 /** A thread that crosses a chunk at the origin, with a bow and a long end. Place it in drape mode. */
-export function createThread(): Part {
+function createThread(): Part {
   const path =
     'M0 112V-112M12 112L-8 -112M0 0C-110 -90 -120 50 0 0C110 -90 120 50 0 0L-60 70M0 -98C10 -230 170 -190 190 -320S300 -480 330 -640';
   return {
@@ -106,5 +106,6 @@ export const SWEETS = {
     [270, 72],
   ),
   halva: HALVA_CHUNK,
+  halvaThread: createThread,
   icingSugar: defineDusting('#ffffff', 105),
 };

@@ -7,7 +7,7 @@ import { defineDollop, defineDusting, definePool, defineZigzag, fillVessel } fro
 import { defineBroth } from '../parts/generic/surfaces';
 import { WALNUT } from '../parts/nuts';
 import { SAUCES } from '../parts/sauces';
-import { createThread, SWEETS } from '../parts/sweets';
+import { SWEETS } from '../parts/sweets';
 import { arrangeRing, arrangeRow, placeItem, placeItems, scatterItems } from '../placement';
 import type { ScenesByDishId } from '../scene';
 
@@ -88,7 +88,7 @@ export const DESSERT_SCENES: ScenesByDishId = {
       arrangeRing(SWEETS.halva, { count: 6, radius: 250, rotation: 65, scale: 1.02 }),
       arrangeRing(WALNUT.half, { count: 3, radius: 325, startAngle: 30 }),
       placeItem(SWEETS.halva, { rotation: 12, scale: 1.25 }),
-      placeItem(createThread, { rotation: 12, mode: 'drape' }),
+      placeItem(SWEETS.halvaThread, { rotation: 12, mode: 'drape' }),
     ],
   }),
 };

@@ -12,13 +12,16 @@ import { CHICKEN, TURKEY } from '../parts/meat/poultry';
 import { NUTS } from '../parts/nuts';
 import { BROTHS, DROPS, SAUCES } from '../parts/sauces';
 import { SIDE_BOWLS } from '../parts/side-bowls';
-import { AUBERGINE, RATATOUILLE_SLICES } from '../parts/vegetables/aubergines';
+import { AUBERGINE } from '../parts/vegetables/aubergines';
 import { CAULIFLOWER } from '../parts/vegetables/cabbages';
+import { COURGETTE } from '../parts/vegetables/cucumbers';
 import { SPRING_ONION } from '../parts/vegetables/onions';
 import { POTATO } from '../parts/vegetables/roots';
+import { TOMATO } from '../parts/vegetables/tomatoes';
 import { arrangeRing, arrangeRow, placeItem, placeItems, scatterItems, sprinkleItems } from '../placement';
 import type { ScenesByDishId } from '../scene';
 
+const RATATOUILLE_SLICES = [AUBERGINE.baked, COURGETTE.baked, TOMATO.stewedSlice];
 const SHINGLED_AUBERGINE = { slope: [-0.07, 0], scale: 1.55, elevation: -10 } as const;
 
 export const OVEN_SCENES: ScenesByDishId = {

@@ -13,7 +13,7 @@ import {
 import { overrideMaterial } from '../parts/generic/modifiers';
 import { defineBroth, defineCream } from '../parts/generic/surfaces';
 import { GRAINS, RICE } from '../parts/grains';
-import { CINNAMON_COLOR, createCinnamonStick, FLAKES } from '../parts/herbs';
+import { CINNAMON, FLAKES } from '../parts/herbs';
 import { WALNUT } from '../parts/nuts';
 import { PUREES, SAUCES } from '../parts/sauces';
 import { arrangeRing, arrangeRow, placeItem, scatterItems, sprinkleItems } from '../placement';
@@ -48,7 +48,7 @@ export const PORRIDGE_SCENES: ScenesByDishId = {
     food: [
       scatterItems(GRAINS.oat, { count: 650, margin: 35, elevationRange: [-6, 2] }),
       fillVessel(defineCream('#ecdab4', '#dfc696')),
-      placeItem(definePowderLines(CINNAMON_COLOR, 220, 1), { x: 215, y: 60, rotation: 105, mode: 'drape' }),
+      placeItem(definePowderLines(CINNAMON.powderColor, 220, 1), { x: 215, y: 60, rotation: 105, mode: 'drape' }),
       arrangeRing(FRUIT.banana, { count: 7, radius: 235, startAngle: 118, sweep: 175, sink: 3, scale: 1.3 }),
       scatterItems(FRUIT.blueberry, { count: 22, x: -50, y: 5, radius: 62, aspect: 3, sink: 14, scale: 1.1 }),
       arrangeRow(WALNUT.half, { count: 6, from: [135, -220], to: [60, 240], rotation: 30, scale: 1.25 }),
@@ -64,7 +64,7 @@ export const PORRIDGE_SCENES: ScenesByDishId = {
       food: [
         scatterItems(RICE.white, { count: 750, margin: 35, elevationRange: [-7, 2], scale: 1.45 }),
         fillVessel(defineCream('#f3e5c4', '#ead6aa')),
-        arrangeRing(definePowderLines(CINNAMON_COLOR, 295, 3), {
+        arrangeRing(definePowderLines(CINNAMON.powderColor, 295, 3), {
           count: 2,
           radius: 0,
           startAngle: 40,
@@ -73,7 +73,7 @@ export const PORRIDGE_SCENES: ScenesByDishId = {
         }),
       ],
     }),
-    arrangeRow(createCinnamonStick, { count: 2, from: [365, -375], to: [410, -405], rotation: 45, scale: 0.9 }),
+    arrangeRow(CINNAMON.stick, { count: 2, from: [365, -375], to: [410, -405], rotation: 45, scale: 0.9 }),
   ],
   oshav: serveInBowl({
     table: 'greenStone',
@@ -93,7 +93,7 @@ export const PORRIDGE_SCENES: ScenesByDishId = {
       arrangeRing(STONE_FRUIT, { count: 4, radius: 100, rotation: 60, elevation: -10, scale: 1.3 }),
       fillVessel(defineBroth('#a85410', '#702a08', '#c4741a'), { absorptionDepth: 18 }),
       drapeSauce('#c4701a', [330, 330], 0.25),
-      placeItem(createCinnamonStick, { rotation: -42, scale: 1.15 }),
+      placeItem(CINNAMON.stick, { rotation: -42, scale: 1.15 }),
     ],
   }),
   'kiselo-mlyako': serveInBowl({

@@ -11,7 +11,7 @@ import { CHICKEN } from '../parts/meat/poultry';
 import { SEEDS } from '../parts/nuts';
 import { BROTHS, SAUCES } from '../parts/sauces';
 import { SHELLFISH } from '../parts/seafood/shellfish';
-import { createGingerSlice, createWasabi, MAKI, NIGIRI } from '../parts/seafood/sushi';
+import { MAKI, NIGIRI, SUSHI_GARNISHES } from '../parts/seafood/sushi';
 import { SIDE_BOWLS } from '../parts/side-bowls';
 import { GREENS } from '../parts/vegetables/greens';
 import { PULSES } from '../parts/vegetables/legumes';
@@ -34,9 +34,9 @@ export const RICE_SCENES: ScenesByDishId = {
       arrangeRow(NIGIRI.tuna, { count: 2, from: [-15, -170], to: [145, -170], rotation: 100, scale: 1.1 }),
       arrangeRow(MAKI.mixed, { count: 4, from: [-345, 75], to: [120, 75], scale: 1.08 }),
       arrangeRow([MAKI.salmon, MAKI.tuna], { count: 4, from: [-335, 235], to: [130, 235], scale: 1.08 }),
-      scatterItems(createGingerSlice, { count: 9, x: 335, y: -165, radius: 46, sink: 2, tilt: 0.15, scale: 1.15 }),
+      scatterItems(SUSHI_GARNISHES.ginger, { count: 9, x: 335, y: -165, radius: 46, sink: 2, tilt: 0.15, scale: 1.15 }),
       placeItem(LEAVES.mint, { x: 330, y: 130, rotation: -65, scale: 2.1 }),
-      placeItem(createWasabi, { x: 325, y: 145, sink: 4 }),
+      placeItem(SUSHI_GARNISHES.wasabi, { x: 325, y: 145, sink: 4 }),
     ],
   }),
   'maki-s-avokado': serveOnBoard({
@@ -49,7 +49,7 @@ export const RICE_SCENES: ScenesByDishId = {
       ...[-205, 0, 205].map((y) => arrangeRow(MAKI.avocado, { count: 3, from: [-300, y], to: [100, y], scale: 1.42 })),
       scatterItems(SEEDS.toastedSesame, { count: 200, x: -100, radius: 310 }),
       placeItem(SIDE_BOWLS.soySauce, { x: 325, y: -190, elevation: 0, scale: 0.92 }),
-      placeItem(createWasabi, { x: 320, y: -5, scale: 1.2 }),
+      placeItem(SUSHI_GARNISHES.wasabi, { x: 320, y: -5, scale: 1.2 }),
       arrangeRow(FRUIT.avocado, { count: 3, from: [280, 195], to: [370, 195], rotation: -80, sink: 4, scale: 1.1 }),
     ],
   }),

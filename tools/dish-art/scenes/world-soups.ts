@@ -15,7 +15,7 @@ import { NOODLES } from '../parts/pasta';
 import { BROTHS, DROPS, PUREES, SAUCES } from '../parts/sauces';
 import { FISH_PIECES } from '../parts/seafood/fish-pieces';
 import { SHELLFISH } from '../parts/seafood/shellfish';
-import { createNoriSheet } from '../parts/seafood/sushi';
+import { SUSHI_GARNISHES } from '../parts/seafood/sushi';
 import { CABBAGE } from '../parts/vegetables/cabbages';
 import { CUCUMBER } from '../parts/vegetables/cucumbers';
 import { GREENS } from '../parts/vegetables/greens';
@@ -39,7 +39,7 @@ export const WORLD_SOUP_SCENES: ScenesByDishId = {
     food: [
       scatterItems(NOODLES.ramen, { count: 30, radius: 255, elevationRange: [-22, -10], tilt: 0.05 }),
       heapItems(NOODLES.ramen, { count: 14, x: -70, y: 120, radius: 130, height: 4, elevation: -16, tilt: 0.05 }),
-      arrangeRing(createNoriSheet, { count: 2, ...NORI_ARC, elevation: 26, slope: [0.36, 0.1] }),
+      arrangeRing(SUSHI_GARNISHES.nori, { count: 2, ...NORI_ARC, elevation: 26, slope: [0.36, 0.1] }),
       fillVessel(BROTHS.golden, { absorptionDepth: 9 }),
       sprinkleItems(DROPS.oil, { count: 150, radius: 335, innerRadius: 220, maximumHeight: 2 }),
       arrangeRing(PORK.chashu, { count: 3, radius: 218, startAngle: 194, sweep: 88, rotation: 15, scale: 1.25 }),

@@ -85,7 +85,7 @@ const CREPE: Surface = {
 
 const ROLLED_CREPE: Assembly = {
   layers: [
-    placeItem(defineBlock({ ...CREPE, bevel: 44 }, [610, 96], 34, 12), { elevation: 0 }),
+    placeItem(defineBlock({ ...CREPE, bevel: 44 }, [610, 96], 34), { elevation: 0 }),
     placeItem(defineBlock({ ...CREPE, bevel: 50 }, [550, 122], 42, 14), { elevation: 0 }),
     placeItem(defineDisc(CREPE, [520, 90], 3), { y: -14, mode: 'drape' }),
   ],

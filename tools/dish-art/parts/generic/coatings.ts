@@ -3,21 +3,18 @@ import { getPolarPoint, mapRange, TAU, type Point } from '../../math/geometry';
 import { sampleNoise } from '../../math/noise';
 import { pickPointInEllipse } from '../../math/random';
 import { placeItem } from '../../placement';
-import type { Layer, Part, PartFactory, Placement, Surface } from '../../scene';
+import type { Layer, PartFactory, Placement, Surface } from '../../scene';
 import * as svg from '../../svg';
 import { createSolid } from './shapes';
 import { WET } from './surfaces';
 
 /** Fills the vessel up to `elevation` (default 0). Earlier parts show through according to their depth. */
-export function fillVessel(surface: Surface, options: Placement & Pick<Part, 'isCutAway'> = {}): Layer {
+export function fillVessel(surface: Surface, placement: Placement = {}): Layer {
   return ({ interior }) => {
-    const { isCutAway, ...placement } = options;
     const size: Point = [interior.radiusX * 2, interior.radiusY * 2];
     const path = svg.buildRoundedRectangle(...size, interior.cornerRadius);
     const part = createSolid(surface, path, size, { thickness: 0, bevel: 1 });
-    return [
-      { part: isCutAway ? { ...part, isCutAway } : part, placement: { mode: 'liquid', elevation: 0, ...placement } },
-    ];
+    return [{ part, placement: { mode: 'liquid', elevation: 0, ...placement } }];
   };
 }
 
@@ -87,7 +84,7 @@ export function defineSpiral(color: string, radius: number, turnCount: number, w
 }
 
 /** A piped line that crosses the area `waveCount` times each way. Place it in drape mode. */
-export function defineZigzag(color: string, [length, width]: Point, waveCount: number, lineWidth = 12): PartFactory {
+export function defineZigzag(color: string, [length, width]: Point, waveCount: number, lineWidth: number): PartFactory {
   const points = mapRange(waveCount * 24, (_, ratio): Point => [
     (ratio - 0.5) * length,
     (Math.sin(ratio * TAU * waveCount) * width) / 2,

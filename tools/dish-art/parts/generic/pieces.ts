@@ -46,7 +46,7 @@ export function defineCrumb(radius: number, colors: Colors, material: Partial<Ma
   });
 }
 
-export function defineFlake(radius: number, colors: readonly string[]): PartFactory {
+export function defineFlake(radius: number, colors: Colors): PartFactory {
   return defineCrumb(radius, colors, { thickness: 1, translucency: 0.3, warp: [radius * 0.25, radius] });
 }
 
@@ -79,7 +79,7 @@ export function defineStrip([length, width]: Point, colors: Colors, material: Pa
 }
 
 /** A thin crescent with pointed ends: cooked cabbage or onion. */
-export function defineShred([length, width]: Point, colors: readonly string[]): PartFactory {
+export function defineShred([length, width]: Point, colors: Colors): PartFactory {
   return (random) => {
     const [end, bend] = [(length / 2) * random(0.7, 1), random(0, 0.3) * length];
     const outline = `M${-end} 0Q0 ${bend - width} ${end} 0Q0 ${bend + width * random(0.4, 1)} ${-end} 0Z`;

@@ -9,7 +9,7 @@ import { defineDice, defineMound } from '../generic/pieces';
 import { defineSauce, WET } from '../generic/surfaces';
 import { RICE } from '../grains';
 
-export function createNoriSheet(): Part {
+function createNoriSheet(): Part {
   return {
     size: [200, 140],
     markup: svg.drawRectangle(ORIGIN, [200, 140], '#1a2814', 2),
@@ -29,7 +29,7 @@ export function createNoriSheet(): Part {
   };
 }
 
-export function createGingerSlice(random: Random): Part {
+function createGingerSlice(random: Random): Part {
   return {
     size: [102, 68],
     markup: svg.fillPath(svg.buildBlob(random, 46, 30, 0.1), '#fbcdb4'),
@@ -44,11 +44,6 @@ export function createGingerSlice(random: Random): Part {
     getHeight: (x, y) => 3 + (y * y) / 70 + 3 * Math.sin(x / 12),
   };
 }
-
-export const createWasabi = defineDollop(
-  { ...defineSauce('#a9c84c', '#8fb53a', '#c5dc78'), gloss: 0.1, thickness: 28 },
-  46,
-);
 
 const FISH_SLICE_OUTLINE =
   'M-112 -30Q-104 -47 -70 -49Q20 -55 104 -42Q124 -36 118 -10L108 30Q102 46 70 47Q-20 54 -104 42Q-124 38 -119 12Z';
@@ -136,4 +131,10 @@ export const MAKI = {
     defineMakiFilling(33, '#bcd35a', '#5a9428'),
     defineMakiFilling(30, '#d5e8a0', '#256a1c'),
   ]),
+};
+
+export const SUSHI_GARNISHES = {
+  nori: createNoriSheet,
+  ginger: createGingerSlice,
+  wasabi: defineDollop({ ...defineSauce('#a9c84c', '#8fb53a', '#c5dc78'), gloss: 0.1, thickness: 28 }, 46),
 };

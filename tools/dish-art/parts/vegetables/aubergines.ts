@@ -8,7 +8,6 @@ import { defineDisc } from '../generic/shapes';
 import { defineRoundSlice, drawSeedFan } from '../generic/slices';
 import { WET } from '../generic/surfaces';
 import { SAUCES } from '../sauces';
-import { COURGETTE } from './cucumbers';
 import { ONION } from './onions';
 import { GREEN_PEPPER } from './peppers';
 import { TOMATO } from './tomatoes';
@@ -20,8 +19,6 @@ const createBakedAubergine = overrideMaterial(
     edge: ['#30102e', 17, 1],
   },
 );
-
-export const RATATOUILLE_SLICES = [createBakedAubergine, COURGETTE.baked, TOMATO.stewedSlice];
 
 function createAubergineHalf(random: Random): Part {
   const outline = `M-250 0C-250 -70 -130 -66 -20 -88C120 ${random(-126, -112)} 268 -108 268 0C268 108 120 120 -20 88C-130 66 -250 70 -250 0Z`;

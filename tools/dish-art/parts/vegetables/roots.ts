@@ -60,7 +60,7 @@ const PATTY_CRUST: Surface = {
   ],
   edge: ['#f6cc60', 30, 0.9],
 };
-const createPatty = defineDisc(PATTY_CRUST, [240, 205], 46, 0.05);
+const createPatty = defineDisc(PATTY_CRUST, [240, 205], 46);
 
 /** The cut face is at the bottom. */
 const PATTY_HALF: Assembly = {
