@@ -1,8 +1,9 @@
 // The logo: a coiled banitsa on a Troyan plate, with one bite taken out of both.
 import { getPolarPoint, getSmoothstep, mapRange, rotatePoint, TAU } from '../dish-art/math/geometry';
 import { createCircle } from '../dish-art/math/outline';
+import { addCut } from '../dish-art/parts/generic/modifiers';
 import { placeItem } from '../dish-art/placement';
-import type { Part, PartFactory, Scene } from '../dish-art/scene';
+import type { Cut, Part, Scene } from '../dish-art/scene';
 import {
   blurMarkup,
   buildEllipse,
@@ -63,20 +64,15 @@ function createCoilOutline(): Part {
   };
 }
 
-function addBite(createPart: PartFactory): PartFactory {
-  return (random) => ({
-    ...createPart(random),
-    isCutAway: (x, y) =>
-      TOOTH_CENTERS.some(([centerX, centerY]) => Math.hypot(x - centerX, y - centerY) < TOOTH_RADIUS),
-  });
-}
+const isInBite: Cut = (x, y) =>
+  TOOTH_CENTERS.some(([centerX, centerY]) => Math.hypot(x - centerX, y - centerY) < TOOTH_RADIUS);
 
 export function createLogoScene(glaze: Glaze): Scene {
   const form = { outline: createCircle(PLATE_RADIUS), depth: 16, rimWidth: 128, wallWidth: 50, fillLevel: 0 };
   return [
-    placeItem(addBite(defineVessel(form, glaze)), { elevation: 0 }),
-    placeItem(addBite(createCoilOutline), { elevation: 26 }),
-    placeItem(addBite(createCoil), { elevation: 30 }),
+    placeItem(addCut(defineVessel(form, glaze), isInBite), { elevation: 0 }),
+    placeItem(addCut(createCoilOutline, isInBite), { elevation: 26 }),
+    placeItem(addCut(createCoil, isInBite), { elevation: 30 }),
   ];
 }
 

@@ -10,7 +10,7 @@ import {
 } from './math/geometry';
 import { getInsideDistance, type Outline } from './math/outline';
 import { createRandom, shuffleItems, type Random } from './math/random';
-import type { Item, Layer, LayerContext, PlacedPart, Placement } from './scene';
+import { expandLayers, type Item, type Layer, type LayerContext, type PlacedPart, type Placement } from './scene';
 
 export type Position = readonly [x: number, y: number, rotation: number];
 
@@ -84,7 +84,7 @@ function createVariant(item: Item, context: LayerContext): (placement: Placement
     const part = item(createRandom(context.seed));
     return (placement) => [{ part, placement }];
   }
-  const placedParts = item.layers.flatMap((createParts) => createParts(context));
+  const placedParts = expandLayers(item.layers, context);
   return (outer) => placedParts.map(({ part, placement }) => ({ part, placement: nestPlacement(placement, outer) }));
 }
 

@@ -39,6 +39,9 @@ export interface Surface extends Partial<Material> {
   color: string;
 }
 
+/** Returns whether a point of a part, in the part's coordinates, is removed. */
+export type Cut = (x: number, y: number) => boolean;
+
 export interface Part {
   /** Extent of the markup around the origin. The renderer adds a margin for the warp. */
   size: Point;
@@ -50,7 +53,7 @@ export interface Part {
   /** Added to the height that the material gives. */
   getHeight?: (x: number, y: number) => number;
   /** Removes a region after shaping, which leaves a vertical cut instead of a bevel. */
-  isCutAway?: (x: number, y: number) => boolean;
+  isCutAway?: Cut;
   /** Skips supersampling. For large parts without a visible outline. */
   isLowResolution?: boolean;
 }
@@ -89,6 +92,10 @@ export interface LayerContext {
 
 /** Returns the same parts for the same `context`. */
 export type Layer = (context: LayerContext) => PlacedPart[];
+
+export function expandLayers(layers: readonly Layer[], context: LayerContext): PlacedPart[] {
+  return layers.flatMap((createParts) => createParts(context));
+}
 
 /** Layers that are placed together, such as a dip in its bowl. Their elevations are relative to the assembly's. */
 export interface Assembly {

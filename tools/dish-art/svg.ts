@@ -105,6 +105,11 @@ export function clipMarkup(path: string, markup: string): string {
   return `<clipPath id="${id}"><path d="${path}"/></clipPath><g clip-path="url(#${id})">${markup}</g>`;
 }
 
+/** Fills `path` and draws `details` over it, clipped to `path`. */
+export function fillWithDetails(path: string, color: string, details: string): string {
+  return clipMarkup(path, fillPath(path, color) + details);
+}
+
 /** Draws `overlay` over `markup`, only where `markup` is opaque. */
 export function overlayMarkup(markup: string, overlay: string): string {
   const id = createId(`mask${markup}`);

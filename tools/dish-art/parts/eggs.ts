@@ -48,7 +48,7 @@ function createBoiledEggQuarter(random: Random): Part {
   const yolk = svg.fillRadial(svg.buildBlob(random, 40, 38, 0.05), [0.4, '#f8b420'], [1, '#fbd04c']);
   return {
     size: [150, 84],
-    markup: svg.clipMarkup(outline, svg.fillPath(outline, '#fefbf2') + svg.transformMarkup(yolk, [-4, -20])),
+    markup: svg.fillWithDetails(outline, '#fefbf2', svg.transformMarkup(yolk, [-4, -20])),
     material: { thickness: 16, bevel: 11, gloss: 0.45, translucency: 0.9, bumps: [[0.25, 6]] },
     getHeight: (x) => 14 - (x * x) / 600,
   };

@@ -5,7 +5,7 @@ import type { Assembly, Part, PartFactory } from '../scene';
 import * as svg from '../svg';
 import { overrideMaterial } from './generic/modifiers';
 import { defineDice, defineGrain, defineRing } from './generic/pieces';
-import { createSolid, defineBall, defineBlock, defineDisc, defineSector } from './generic/shapes';
+import { applyOverlay, createSolid, defineBall, defineBlock, defineDisc, defineSector } from './generic/shapes';
 import { defineRoundSlice } from './generic/slices';
 import { WET } from './generic/surfaces';
 
@@ -30,9 +30,10 @@ function defineCitrusWedge(flesh: string, pith: string, skin: string): PartFacto
   );
   return () => ({
     size: [162, 80],
-    markup: svg.clipMarkup(
+    markup: svg.fillWithDetails(
       outline,
-      svg.fillPath(outline, flesh) + membranes + svg.strokePath(rind, pith, 25) + svg.strokePath(rind, skin, 14),
+      flesh,
+      membranes + svg.strokePath(rind, pith, 25) + svg.strokePath(rind, skin, 14),
     ),
     material: { ...WET, translucency: 1, thickness: 14, bevel: 9, bumps: [[0.5, 5]], stains: [[pith, 4, 0.55, 0.35]] },
     getHeight: (x, y) => 20 - y * 0.2 - (x * x) / 520,
@@ -52,11 +53,10 @@ function createAvocadoSlice(random: Random): Part {
   const outline = `${back}Q0 ${random(-4, 6)} 100 -22Z`;
   return {
     size: [202, 72],
-    markup: svg.clipMarkup(
+    markup: svg.fillWithDetails(
       outline,
-      svg.fillPath(outline, '#e4e682') +
-        svg.blurMarkup(7, svg.strokePath(back, '#8cba38', 36)) +
-        svg.strokePath(back, '#4a8422', 8),
+      '#e4e682',
+      svg.blurMarkup(7, svg.strokePath(back, '#8cba38', 36)) + svg.strokePath(back, '#4a8422', 8),
     ),
     material: { thickness: 12, bevel: 8, gloss: 0.4, translucency: 0.7, bumps: [[0.4, 18]] },
     getHeight: () => 5,
@@ -93,7 +93,7 @@ function createWatermelonSlice(random: Random): Part {
     const offset: Point = [(index % 2 === 0 ? 195 : 135) + random(-14, 14), 0];
     return svg.transformMarkup(svg.transformMarkup(seed, offset), ORIGIN, (index - 3) * 5.8 + random(-1.5, 1.5));
   });
-  return { ...sector, markup: svg.overlayMarkup(sector.markup, rind + pulp + seeds) };
+  return applyOverlay(sector, rind + pulp + seeds);
 }
 
 function defineWrinkledFruit(color: string, crestColor: string, size: Point, wrinkleDepth: number): PartFactory {

@@ -1,6 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 import { createCircle } from '../math/outline';
-import { SCENE_SIZE, type Part, type Scene } from '../scene';
+import { expandLayers, SCENE_SIZE, type Part, type Scene } from '../scene';
 import { compositeSprite, createGeometryBuffer } from './composite';
 import { applyLighting } from './lighting';
 import { createSprite, type Sprite } from './sprite';
@@ -16,7 +16,7 @@ export async function renderScene(scene: Scene, seed: string, { renderSize, outp
   const buffer = createGeometryBuffer(renderSize);
   const sprites = new Map<Part, Sprite>();
   const context = { seed, interior: createCircle(SCENE_SIZE / 2) };
-  for (const { part, placement } of scene.flatMap((createParts) => createParts(context))) {
+  for (const { part, placement } of expandLayers(scene, context)) {
     const sprite = sprites.get(part) ?? (await createSprite(part, renderSize / SCENE_SIZE));
     sprites.set(part, sprite);
     compositeSprite(buffer, sprite, part.material, placement);

@@ -3,7 +3,7 @@ import { clampValue, getSmoothstep, interpolateValue } from '../math/geometry';
 import { sampleFractalNoise, sampleNoise } from '../math/noise';
 import { blurPlane, createPlane, type Plane } from '../math/plane';
 import { hashText } from '../math/random';
-import type { Material, Part } from '../scene';
+import type { Cut, Material, Part } from '../scene';
 import { computeDistanceField } from './distance-field';
 import { rasterizePart, type ColorPlanes, type Raster } from './rasterize';
 
@@ -147,7 +147,7 @@ function applyTints(shape: Shape, detail: Plane, { streaks, crest, stains = [], 
   }
 }
 
-function applyCut({ raster, pixelsPerUnit }: Shape, isCutAway: (x: number, y: number) => boolean): void {
+function applyCut({ raster, pixelsPerUnit }: Shape, isCutAway: Cut): void {
   const { red, green, blue, alpha } = raster;
   const { width, height } = alpha;
   for (let row = 0; row < height; row++) {

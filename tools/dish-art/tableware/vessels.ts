@@ -2,7 +2,7 @@ import { clampValue, getSmoothstep, ORIGIN, type Point } from '../math/geometry'
 import { createCircle, getInsideDistance, insetOutline, type Outline } from '../math/outline';
 import { defineDollop, fillVessel } from '../parts/generic/coatings';
 import { placeItem } from '../placement';
-import type { Assembly, Layer, Material, PartFactory, Surface } from '../scene';
+import { expandLayers, type Assembly, type Layer, type Material, type PartFactory, type Surface } from '../scene';
 import { buildRoundedRectangle, drawCircle, drawRectangle, fillPath, strokePath } from '../svg';
 import { GLAZES, type Glaze } from './glazes';
 
@@ -52,7 +52,7 @@ export function defineVessel({ outline, depth, rimWidth, wallWidth }: VesselForm
 
 /** Makes `interior` the area that `layers` fill and scatter over. */
 export function confineLayers(interior: Outline, layers: readonly Layer[]): Layer {
-  return ({ seed }) => layers.flatMap((createParts) => createParts({ seed, interior }));
+  return ({ seed }) => expandLayers(layers, { seed, interior });
 }
 
 /** Returns the vessel followed by `contents`, with the fill level at elevation 0. */

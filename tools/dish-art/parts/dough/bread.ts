@@ -1,4 +1,4 @@
-import { getSmoothstep } from '../../math/geometry';
+import { getSmoothstep, ORIGIN } from '../../math/geometry';
 import { pickPointInEllipse, type Random } from '../../math/random';
 import { arrangeRing, arrangeRow, placeItem, scatterItems, sprinkleItems } from '../../placement';
 import type { Assembly, Layer, Part, PartFactory, Surface } from '../../scene';
@@ -35,11 +35,11 @@ function createBreadSlice(random: Random): Part {
 }
 
 function createCracker(): Part {
-  const holes = svg.drawCircle([0, 0], 3.5, '#8a5420') + svg.repeatAround(6, svg.drawCircle([32, 0], 3.5, '#8a5420'));
+  const holes = svg.drawCircle(ORIGIN, 3.5, '#8a5420') + svg.repeatAround(6, svg.drawCircle([32, 0], 3.5, '#8a5420'));
   return {
     size: [140, 140],
     markup:
-      svg.drawCircle([0, 0], 60, '#ecbc6c') + svg.repeatAround(18, svg.drawCircle([57, 0], 11, '#ecbc6c')) + holes,
+      svg.drawCircle(ORIGIN, 60, '#ecbc6c') + svg.repeatAround(18, svg.drawCircle([57, 0], 11, '#ecbc6c')) + holes,
     relief: holes,
     material: { thickness: 8, bevel: 7, gloss: 0.1, bumps: [[1, 20]], edge: ['#c8802e', 14, 0.7] },
   };

@@ -1,4 +1,4 @@
-import { getPolarPoint, getSmoothstep, mapRange, rotatePoint, TAU, type Point } from '../../math/geometry';
+import { getPolarPoint, getSmoothstep, mapRange, ORIGIN, rotatePoint, TAU, type Point } from '../../math/geometry';
 import { pickPointInEllipse, type Random } from '../../math/random';
 import { arrangeRow, placeItem, scatterItems } from '../../placement';
 import type { Assembly, Part } from '../../scene';
@@ -160,7 +160,7 @@ function createQuiche(random: Random): Part {
   );
   const bacon = svg.repeatMarkup(75, (index) => {
     const lardon =
-      svg.drawRectangle([0, 0], [random(26, 46), 21], index % 2 ? '#b8482a' : '#96341a', 5) +
+      svg.drawRectangle(ORIGIN, [random(26, 46), 21], index % 2 ? '#b8482a' : '#96341a', 5) +
       svg.drawRectangle([0, 6], [24, 5], '#eeb088', 2);
     return svg.transformMarkup(lardon, pickPointInEllipse(random, 285), random(0, 180));
   });

@@ -1,10 +1,11 @@
+import { ORIGIN } from '../../math/geometry';
 import { arrangeRing, arrangeRow, heapItems, placeItem, scatterItems, sprinkleItems } from '../../placement';
 import type { Assembly, Item, Layer, Part, Surface } from '../../scene';
 import * as svg from '../../svg';
 import { defineZigzag } from '../generic/coatings';
 import { addGrillMarks, overrideMaterial } from '../generic/modifiers';
 import { defineDice, defineStrip } from '../generic/pieces';
-import { createSolid, defineBlock, defineDisc, defineRoll, defineSector } from '../generic/shapes';
+import { applyOverlay, createSolid, defineBlock, defineDisc, defineRoll, defineSector } from '../generic/shapes';
 import { CRUSTS, defineCream, MEATS, WET } from '../generic/surfaces';
 import { GRAINS, RICE } from '../grains';
 import { LEAVES } from '../herbs';
@@ -64,8 +65,8 @@ function createCheckedPaperSleeve(): Part {
     23,
     0.55,
   );
-  const checks = svg.transformMarkup(stripes, [0, 0], 35) + svg.transformMarkup(stripes, [0, 0], 125);
-  return { ...sleeve, markup: svg.overlayMarkup(sleeve.markup, checks) };
+  const checks = svg.transformMarkup(stripes, ORIGIN, 35) + svg.transformMarkup(stripes, ORIGIN, 125);
+  return applyOverlay(sleeve, checks);
 }
 
 const CUT_FACE = { radius: 98, aspect: 0.82, height: 8, tilt: 0.15 };

@@ -1,12 +1,17 @@
 // Each function returns a changed copy of a part factory.
-import type { Material, PartFactory, Stain } from '../../scene';
+import type { Cut, Material, PartFactory, Stain } from '../../scene';
 import * as svg from '../../svg';
+import { applyOverlay } from './shapes';
 
 export function overrideMaterial(createPart: PartFactory, material: Partial<Material>): PartFactory {
   return (random) => {
     const part = createPart(random);
     return { ...part, material: { ...part.material, ...material } };
   };
+}
+
+export function addCut(createPart: PartFactory, isCutAway: Cut): PartFactory {
+  return (random) => ({ ...createPart(random), isCutAway });
 }
 
 /** Adds patches of sauce, char, spice or sugar. */
@@ -41,8 +46,7 @@ export function addGrillMarks(createPart: PartFactory, spacing = 56, color = '#2
       ),
     );
     return {
-      ...part,
-      markup: svg.overlayMarkup(part.markup, svg.blurMarkup(spacing / 8, marks) + svg.blurMarkup(2, marks)),
+      ...applyOverlay(part, svg.blurMarkup(spacing / 8, marks) + svg.blurMarkup(2, marks)),
       relief: (part.relief ?? '') + marks,
       material: { reliefDepth: 2, reliefBlur: 2, ...part.material },
     };

@@ -5,19 +5,19 @@ import {
   getPolarPoint,
   interpolateValue,
   mapRange,
-  TAU,
   type Point,
 } from '../../math/geometry';
 import { sampleNoise } from '../../math/noise';
 import { createRandom } from '../../math/random';
 import { placeItem, placeItems, type Position } from '../../placement';
-import type { Assembly, Item, Part, PartFactory, Surface } from '../../scene';
+import type { Assembly, Cut, Item, Part, PartFactory, Surface } from '../../scene';
 import * as svg from '../../svg';
+import { addCut } from './modifiers';
 import { createSolid, defineDisc } from './shapes';
 import { defineCream } from './surfaces';
 
-/** Returns an `isCutAway` function that removes the sector from 0 to `degrees`, at most 180. */
-export function createSectorCut(degrees: number): (x: number, y: number) => boolean {
+/** Removes the sector from 0 to `degrees`, at most 180. */
+export function createSectorCut(degrees: number): Cut {
   const radians = convertToRadians(degrees);
   return (x, y) => {
     if (y < -5) return false;
@@ -28,15 +28,15 @@ export function createSectorCut(degrees: number): (x: number, y: number) => bool
 
 const WEDGE_DEGREES = 52;
 const isInWedge = createSectorCut(WEDGE_DEGREES);
+const isOutsideWedge: Cut = (x, y) => !isInWedge(x, y);
 
 /** A round pie with one wedge moved `gap` units outwards. */
 export function defineCutPie(createPie: PartFactory, gap: number): Assembly {
-  const [x, y] = getPolarPoint(gap, (WEDGE_DEGREES / 720) * TAU);
-  const isOutsideWedge = (pointX: number, pointY: number): boolean => !isInWedge(pointX, pointY);
+  const [x, y] = getPolarPoint(gap, convertToRadians(WEDGE_DEGREES / 2));
   return {
     layers: [
-      placeItem((random) => ({ ...createPie(random), isCutAway: isInWedge }), { elevation: 0 }),
-      placeItem((random) => ({ ...createPie(random), isCutAway: isOutsideWedge }), { x, y, elevation: 0 }),
+      placeItem(addCut(createPie, isInWedge), { elevation: 0 }),
+      placeItem(addCut(createPie, isOutsideWedge), { x, y, elevation: 0 }),
     ],
   };
 }

@@ -8,6 +8,11 @@ export function createSolid({ color, ...material }: Surface, path: string, size:
   return { size, markup: svg.fillPath(path, color), material: { ...form, ...material } };
 }
 
+/** Draws `overlay` on `part` without changing its outline. */
+export function applyOverlay(part: Part, overlay: string): Part {
+  return { ...part, markup: svg.overlayMarkup(part.markup, overlay) };
+}
+
 /** A ball or an ovoid: meatball, small potato, scoop, pea. */
 export function defineBall(surface: Surface, [length, width]: Point): PartFactory {
   return (random) => {

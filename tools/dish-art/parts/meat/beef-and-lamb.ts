@@ -3,7 +3,7 @@ import type { Assembly, Part, Surface } from '../../scene';
 import * as svg from '../../svg';
 import { addGrillMarks, addStains } from '../generic/modifiers';
 import { defineRing } from '../generic/pieces';
-import { createSolid, defineChunk, defineDisc } from '../generic/shapes';
+import { applyOverlay, createSolid, defineChunk, defineDisc } from '../generic/shapes';
 import { CRUSTS, defineCream, defineSear, MEATS, WET } from '../generic/surfaces';
 import { createShankBone, defineFibrousChunk, defineRareSlice } from './cuts';
 
@@ -20,12 +20,7 @@ function createHalfRibeye(): Part {
     reliefDepth: 4,
   });
   const fat = svg.blurMarkup(4, svg.strokePath(seams + outline, '#c08848', 15, 0.8));
-  return {
-    ...steak,
-    markup: svg.overlayMarkup(steak.markup, fat),
-    relief: svg.strokePath(seams, '#000', 8),
-    isCutAway: (x) => x > 50,
-  };
+  return { ...applyOverlay(steak, fat), relief: svg.strokePath(seams, '#000', 8), isCutAway: (x) => x > 50 };
 }
 
 const createStewedBeef = defineFibrousChunk([130, 102], '#8e441c', '#481a08', '#c8783c');

@@ -5,7 +5,7 @@ import type { Part, PartFactory } from '../../scene';
 import * as svg from '../../svg';
 import { overrideMaterial } from '../generic/modifiers';
 import { defineDice } from '../generic/pieces';
-import { createSolid, defineBlock, defineRoll } from '../generic/shapes';
+import { applyOverlay, createSolid, defineBlock, defineRoll } from '../generic/shapes';
 import { defineSear } from '../generic/surfaces';
 
 const createBaconDice = overrideMaterial(defineDice(32, ['#b8482a', '#9c3418', '#cc6440'], '#f0c48c'), {
@@ -20,8 +20,7 @@ function createBaconRasher(random: Random): Part {
     warp: [10, 52],
   });
   return {
-    ...rasher,
-    markup: svg.overlayMarkup(rasher.markup, svg.strokePath('M-190 -24H190M-190 20H190', '#f0bc88', 14, 0.9)),
+    ...applyOverlay(rasher, svg.strokePath('M-190 -24H190M-190 20H190', '#f0bc88', 14, 0.9)),
     getHeight: (x) => 6 + 5 * Math.sin(x / 15),
   };
 }

@@ -57,7 +57,7 @@ export function defineMeatSlice(
     );
     return {
       size: [length, width],
-      markup: svg.clipMarkup(outline, svg.fillPath(outline, outerColor) + center + rim),
+      markup: svg.fillWithDetails(outline, outerColor, center + rim),
       material: {
         thickness: 14,
         bevel: 7,
@@ -88,14 +88,13 @@ export function defineRareSlice(
     const [right, bottom] = [(length / 2) * random(0.92, 1), width / 2];
     const top = `M${-right} ${bottom * 0.5}C${-right} ${-width * 0.74} ${right} ${-width * 0.74} ${right} ${bottom * 0.5}`;
     const outline = `${top}C${right} ${bottom * 1.1} ${-right} ${bottom * 1.1} ${-right} ${bottom * 0.5}Z`;
-    const face =
-      svg.fillPath(outline, centerColor) +
+    const bands =
       svg.blurMarkup(7, svg.strokePath(outline, '#b07a5c', 30)) +
       svg.strokePath(top, '#f4d8a4', 22 + fatWidth * 2) +
       svg.blurMarkup(1.5, svg.strokePath(top, crustColor, 28) + svg.strokePath(outline, crustColor, 7));
     return {
       size: [length, width * 1.1],
-      markup: svg.clipMarkup(outline, face),
+      markup: svg.fillWithDetails(outline, centerColor, bands),
       material: {
         gloss: 0.6,
         roughness: 0.2,

@@ -3,7 +3,7 @@ import { arrangeRow, placeItem } from '../../placement';
 import type { Assembly, Part, Surface } from '../../scene';
 import * as svg from '../../svg';
 import { addStains } from '../generic/modifiers';
-import { createSolid, defineBlock, defineChunk, defineDisc, defineRoll } from '../generic/shapes';
+import { applyOverlay, createSolid, defineBlock, defineChunk, defineDisc, defineRoll } from '../generic/shapes';
 import { defineSear, MEATS } from '../generic/surfaces';
 import { defineFibrousChunk } from './cuts';
 
@@ -18,9 +18,8 @@ export function defineRibRack(ribCount: number): Assembly {
   const createMeat = (random: Random): Part => {
     const meat = defineBlock({ ...BARBECUE_GLAZE, warp: [7, 55], reliefBlur: 6 }, [length + 8, 310], 32, 34)(random);
     return {
-      ...meat,
+      ...applyOverlay(meat, svg.blurMarkup(7, svg.strokePath(grooves, '#240802', 20, 0.9))),
       relief: svg.strokePath(grooves, '#000', 14),
-      markup: svg.overlayMarkup(meat.markup, svg.blurMarkup(7, svg.strokePath(grooves, '#240802', 20, 0.9))),
       getHeight: (x, y) => 20 + 8 * Math.cos(((x - lastBoneX) / RIB_SPACING) * 2 * Math.PI) - (y * y) / 1600,
     };
   };
@@ -95,11 +94,7 @@ function createNeckSteak(random: Random): Part {
   );
   const bars = svg.repeatMarkup(8, (index) => `M${index * 118 - 560} -190l300 380`);
   const crosshatch = svg.blurMarkup(3, svg.mirrorMarkup(svg.strokePath(bars, '#341204', 14, 0.8)));
-  return {
-    ...steak,
-    markup: svg.overlayMarkup(steak.markup, fat + crosshatch),
-    relief: svg.strokePath(seams, '#000', 12),
-  };
+  return { ...applyOverlay(steak, fat + crosshatch), relief: svg.strokePath(seams, '#000', 12) };
 }
 
 export const PORK = {

@@ -3,7 +3,7 @@ import type { Random } from '../../math/random';
 import type { Part, Surface } from '../../scene';
 import * as svg from '../../svg';
 import { defineDice } from '../generic/pieces';
-import { createSolid } from '../generic/shapes';
+import { applyOverlay, createSolid } from '../generic/shapes';
 import { defineSear, WET } from '../generic/surfaces';
 import { defineFibrousChunk } from '../meat/cuts';
 
@@ -61,11 +61,7 @@ function createSalmonFillet(random: Random): Part {
     0.92,
   );
   return {
-    ...fillet,
-    markup: svg.overlayMarkup(
-      fillet.markup,
-      svg.blurMarkup(6, crust) + svg.blurMarkup(2, svg.strokePath(flakes, '#fbb488', 7, 0.85)),
-    ),
+    ...applyOverlay(fillet, svg.blurMarkup(6, crust) + svg.blurMarkup(2, svg.strokePath(flakes, '#fbb488', 7, 0.85))),
     relief: svg.strokePath(flakes, '#000', 6),
   };
 }
@@ -75,7 +71,7 @@ function createSalmonCube(random: Random): Part {
   const fatLines = svg.repeatMarkup(5, (index) =>
     svg.strokePath(`M${index * 20 - 58} -36q24 30 30 72`, '#ffd4b4', 3.2, 0.85),
   );
-  return { ...cube, markup: svg.overlayMarkup(cube.markup, fatLines) };
+  return applyOverlay(cube, fatLines);
 }
 
 export const FISH_PIECES = {

@@ -3,7 +3,7 @@ import type { Random } from '../../math/random';
 import { placeItem } from '../../placement';
 import type { Assembly, Part, PartFactory } from '../../scene';
 import * as svg from '../../svg';
-import { createSolid } from '../generic/shapes';
+import { applyOverlay, createSolid } from '../generic/shapes';
 import { CRUSTS } from '../generic/surfaces';
 
 interface FishOptions {
@@ -30,10 +30,7 @@ function defineFins({ bodyWidth, backColor, flankColor }: FishOptions): PartFact
     svg.repeatMarkup(20, (index) => `M${index * 15 - 220} 0l130 ${edgeY + 70}`);
   return () => ({
     size: [750, bodyWidth + 130],
-    markup: svg.clipMarkup(
-      fins,
-      svg.fillPath(fins, backColor) + svg.mirrorMarkup(svg.strokePath(rays, flankColor, 3, 0.6)),
-    ),
+    markup: svg.fillWithDetails(fins, backColor, svg.mirrorMarkup(svg.strokePath(rays, flankColor, 3, 0.6))),
     relief: svg.mirrorMarkup(svg.strokePath(rays, '#fff', 3)),
     material: { thickness: 5, bevel: 4, gloss: 0.5, reliefDepth: 1.5, warp: [2.5, 14], edge: ['#5a2e10', 12, 0.6] },
     getHeight: () => 4,
@@ -87,13 +84,10 @@ function defineFishBody(options: FishOptions): PartFactory {
     eye;
   return () => ({
     size: [740, bodyWidth],
-    markup: svg.clipMarkup(
+    markup: svg.fillWithDetails(
       outline,
-      svg.fillPath(outline, flankColor) +
-        shading +
-        details +
-        svg.strokePath(slashes, '#8a4c1a', 6) +
-        svg.fillPath(slashes, '#faeed4'),
+      flankColor,
+      shading + details + svg.strokePath(slashes, '#8a4c1a', 6) + svg.fillPath(slashes, '#faeed4'),
     ),
     relief: svg.strokePath(scales, '#666', 2) + svg.strokePath(gill, '#000', 5) + svg.fillPath(slashes, '#000'),
     material: {
@@ -144,7 +138,7 @@ function createFriedSprat(random: Random): Part {
     svg.strokePath('M-68 -16q10 16 0 32', '#7a4414', 2.5) +
     svg.drawCircle([-87, -2], 7, '#f6ecd0') +
     svg.drawCircle([-87, -2], 4.2, '#1c140c');
-  return { ...sprat, markup: svg.overlayMarkup(sprat.markup, details) };
+  return applyOverlay(sprat, details);
 }
 
 export const FISH = {

@@ -5,7 +5,7 @@ import type { Part, PartFactory, Surface } from '../../scene';
 import * as svg from '../../svg';
 import { addSauceCoat } from '../generic/modifiers';
 import { defineShred, defineStrip } from '../generic/pieces';
-import { defineRoll } from '../generic/shapes';
+import { applyOverlay, defineRoll } from '../generic/shapes';
 import { defineCream, WET } from '../generic/surfaces';
 
 function createBroccoliFloret(random: Random): Part {
@@ -89,8 +89,7 @@ function defineLeafRoll(surface: Surface, size: Point, veinColor: string): PartF
       );
     const flap = `M${length * 0.12} ${-width}Q${length * random(0.3, 0.45)} 0 ${length * 0.08} ${width}H${length}V${-width}Z`;
     return {
-      ...roll,
-      markup: svg.overlayMarkup(roll.markup, drawVeins(veinColor) + svg.strokePath(flap, '#3c2806', 3, 0.35)),
+      ...applyOverlay(roll, drawVeins(veinColor) + svg.strokePath(flap, '#3c2806', 3, 0.35)),
       relief: svg.fillPath(flap, '#000') + drawVeins('#ddd'),
     };
   };

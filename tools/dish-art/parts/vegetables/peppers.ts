@@ -4,7 +4,7 @@ import { arrangeRow, heapItems, placeItem } from '../../placement';
 import type { Assembly, Part, PartFactory, Surface } from '../../scene';
 import * as svg from '../../svg';
 import { definePool } from '../generic/coatings';
-import { addGrillMarks, overrideMaterial } from '../generic/modifiers';
+import { addCut, addGrillMarks, overrideMaterial } from '../generic/modifiers';
 import { defineCrumb, defineDice, defineRing, defineStrip } from '../generic/pieces';
 import { createSolid, defineBlock, defineChunk, defineDisc } from '../generic/shapes';
 import { CRUSTS, defineFilling, MEATS, WET } from '../generic/surfaces';
@@ -12,30 +12,24 @@ import { MINCE } from '../meat/mince';
 import { SAUCES } from '../sauces';
 import { BEANS } from './legumes';
 
+function defineRoastedSkin(color: string, lightColor: string, charColor: string, charThreshold: number): Surface {
+  return {
+    color,
+    bumps: [
+      [2, 30],
+      [0.4, 9],
+    ],
+    stains: [
+      [lightColor, 70, 0.2, 0.5],
+      [charColor, 26, charThreshold, 0.85],
+    ],
+  };
+}
+
 const ROASTED_PEPPER_SKINS = {
-  red: {
-    color: '#d02a10',
-    bumps: [
-      [2, 30],
-      [0.4, 9],
-    ],
-    stains: [
-      ['#ea5a1a', 70, 0.2, 0.5],
-      ['#3a1006', 26, 0.68, 0.85],
-    ],
-  },
-  green: {
-    color: '#7c9c2a',
-    bumps: [
-      [2, 30],
-      [0.4, 9],
-    ],
-    stains: [
-      ['#b0b83e', 70, 0.2, 0.5],
-      ['#2e1c08', 26, 0.62, 0.85],
-    ],
-  },
-} satisfies Record<string, Surface>;
+  red: defineRoastedSkin('#d02a10', '#ea5a1a', '#3a1006', 0.68),
+  green: defineRoastedSkin('#7c9c2a', '#b0b83e', '#2e1c08', 0.62),
+};
 
 /** A long sweet pepper, 380 by 140 units, with its stem at the left. `thickness` is 60 when stuffed, 18 when peeled. */
 function definePepper({ color, ...material }: Surface, thickness: number): PartFactory {
@@ -110,10 +104,13 @@ const createCheeseSection = defineDisc(
   8,
 );
 
+const createStemHalf = addCut(createBreadedPepper, (x) => x > 10);
+const createTipHalf = addCut(createBreadedPepper, (x) => x < 20);
+
 const CUT_BREADED_PEPPER: Assembly = {
   layers: [
-    placeItem((random) => ({ ...createBreadedPepper(random), isCutAway: (x) => x > 10 }), { elevation: 0 }),
-    placeItem((random) => ({ ...createBreadedPepper(random), isCutAway: (x) => x < 20 }), { x: 104, elevation: 0 }),
+    placeItem(createStemHalf, { elevation: 0 }),
+    placeItem(createTipHalf, { x: 104, elevation: 0 }),
     arrangeRow(createCheeseSection, { count: 2, from: [6, 0], to: [126, 0], elevation: 38 }),
   ],
 };

@@ -3,7 +3,7 @@ import { pickItem, type Random } from '../../math/random';
 import { placeItem } from '../../placement';
 import type { Assembly, Part, Surface } from '../../scene';
 import * as svg from '../../svg';
-import { addSauceCoat, addStains, overrideMaterial } from '../generic/modifiers';
+import { addCut, addSauceCoat, addStains, overrideMaterial } from '../generic/modifiers';
 import { defineDice, defineStrip } from '../generic/pieces';
 import { createSolid, defineBall, defineChunk, defineDisc } from '../generic/shapes';
 import { defineRoundSlice, halveSlice } from '../generic/slices';
@@ -61,11 +61,12 @@ const PATTY_CRUST: Surface = {
   edge: ['#f6cc60', 30, 0.9],
 };
 const createPatty = defineDisc(PATTY_CRUST, [240, 205], 46);
+const createCutPatty = addCut(createPatty, (_, y) => y > 10);
 
 /** The cut face is at the bottom. */
 const PATTY_HALF: Assembly = {
   layers: [
-    placeItem((random) => ({ ...createPatty(random), isCutAway: (_, y) => y > 10 }), { elevation: 0 }),
+    placeItem(createCutPatty, { elevation: 0 }),
     placeItem(defineDisc(defineFilling('#fbdf86', '#fffbea', '#b8681c'), [244, 118], 7), { y: 14, elevation: 46 }),
   ],
 };

@@ -43,10 +43,7 @@ function createTomatoWedge(random: Random): Part {
   const skin = svg.strokePath('M62 -18C56 56 -56 56 -62 -18', '#cf170c', 7);
   return {
     size: [126, 80],
-    markup: svg.clipMarkup(
-      outline,
-      svg.fillPath(outline, '#ec4226') + core + svg.blurMarkup(1.2, drawChambers('#bd2409')) + seeds + skin,
-    ),
+    markup: svg.fillWithDetails(outline, '#ec4226', core + svg.blurMarkup(1.2, drawChambers('#bd2409')) + seeds + skin),
     relief: drawChambers('#333') + seeds,
     material: {
       ...WET,
