@@ -7,7 +7,7 @@ export interface Tile {
 
 const TILE_SIZE = 450;
 const CAPTION_HEIGHT = 30;
-const GAP = 6;
+const TILE_GAP = 6;
 const MAX_COLUMN_COUNT = 4;
 
 function drawCaption(caption: string): Buffer {
@@ -21,14 +21,14 @@ export async function writeContactSheet(tiles: readonly Tile[], outputPath: stri
   const columnCount = Math.min(tiles.length, MAX_COLUMN_COUNT);
   const overlays: OverlayOptions[] = [];
   for (const [index, { imagePath, caption }] of tiles.entries()) {
-    const left = (index % columnCount) * (TILE_SIZE + GAP);
+    const left = (index % columnCount) * (TILE_SIZE + TILE_GAP);
     const top = Math.floor(index / columnCount) * (TILE_SIZE + CAPTION_HEIGHT);
     overlays.push(
       { input: await sharp(imagePath).resize(TILE_SIZE, TILE_SIZE).png().toBuffer(), left, top },
       { input: drawCaption(caption), left, top: top + TILE_SIZE },
     );
   }
-  const width = columnCount * (TILE_SIZE + GAP) - GAP;
+  const width = columnCount * (TILE_SIZE + TILE_GAP) - TILE_GAP;
   const height = Math.ceil(tiles.length / columnCount) * (TILE_SIZE + CAPTION_HEIGHT);
   await sharp({ create: { width, height, channels: 3, background: '#ffffff' } })
     .composite(overlays)

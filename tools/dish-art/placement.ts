@@ -139,7 +139,7 @@ function findFarthestPoint(candidates: readonly Point[], points: readonly Point[
     points.reduce((nearest, point) => Math.min(nearest, (point[0] - x) ** 2 + (point[1] - y) ** 2), Infinity);
   return candidates
     .map((point) => ({ point, clearance: measureClearance(point) }))
-    .reduce((best, next) => (next.clearance > best.clearance ? next : best)).point;
+    .reduce((farthest, candidate) => (candidate.clearance > farthest.clearance ? candidate : farthest)).point;
 }
 
 export function placeItem(item: Item, placement: Placement = {}): Layer {

@@ -7,14 +7,14 @@ import { renderScene, type Resolution } from './renderer/render-scene';
 import type { Scene } from './scene';
 import { SCENES } from './scenes';
 
-interface Target extends Resolution {
+interface OutputOptions extends Resolution {
   directory: string;
   webpQuality: number;
 }
 
 const PREVIEW_DIRECTORY = 'screenshots/dish-art';
-const FINAL_TARGET: Target = { directory: 'assets/dishes', renderSize: 1800, outputSize: 900, webpQuality: 72 };
-const DRAFT_TARGET: Target = {
+const FINAL_OUTPUT: OutputOptions = { directory: 'assets/dishes', renderSize: 1800, outputSize: 900, webpQuality: 72 };
+const DRAFT_OUTPUT: OutputOptions = {
   directory: `${PREVIEW_DIRECTORY}/drafts`,
   renderSize: 640,
   outputSize: 500,
@@ -22,7 +22,7 @@ const DRAFT_TARGET: Target = {
 };
 const TILES_PER_SHEET = 12;
 
-const getImagePath = (target: Target, dishId: string): string => `${target.directory}/${dishId}.webp`;
+const getImagePath = (output: OutputOptions, dishId: string): string => `${output.directory}/${dishId}.webp`;
 
 function getScene(dishId: string): Scene {
   const scene = SCENES[dishId];
@@ -30,32 +30,32 @@ function getScene(dishId: string): Scene {
   return scene;
 }
 
-async function renderDishes(dishIds: readonly string[], target: Target): Promise<void> {
+async function renderDishes(dishIds: readonly string[], output: OutputOptions): Promise<void> {
   // Resolving every scene first reports an unknown id before any time is spent.
   const dishes = dishIds.map((dishId) => ({ dishId, scene: getScene(dishId) }));
-  await mkdir(target.directory, { recursive: true });
+  await mkdir(output.directory, { recursive: true });
   for (const [index, { dishId, scene }] of dishes.entries()) {
-    const startTime = performance.now();
-    const image = await renderScene(scene, dishId, target);
+    const startTimeMs = performance.now();
+    const image = await renderScene(scene, dishId, output);
     const { size } = await image
       .removeAlpha()
-      .webp({ quality: target.webpQuality, smartSubsample: true })
-      .toFile(getImagePath(target, dishId));
-    const seconds = ((performance.now() - startTime) / 1000).toFixed(1);
-    console.log(`[${index + 1}/${dishes.length}] ${dishId}: ${seconds} s, ${Math.round(size / 1000)} KB`);
+      .webp({ quality: output.webpQuality, smartSubsample: true })
+      .toFile(getImagePath(output, dishId));
+    const durationSeconds = ((performance.now() - startTimeMs) / 1000).toFixed(1);
+    console.log(`[${index + 1}/${dishes.length}] ${dishId}: ${durationSeconds} s, ${Math.round(size / 1000)} KB`);
   }
 }
 
-async function writeContactSheets(dishIds: readonly string[], target: Target, isBlind: boolean): Promise<void> {
+async function writeContactSheets(dishIds: readonly string[], output: OutputOptions, isBlind: boolean): Promise<void> {
   const orderedIds = isBlind ? shuffleItems(createRandom(String(Date.now())), dishIds) : dishIds;
   const tiles = orderedIds.map((dishId, index) => ({
-    imagePath: getImagePath(target, dishId),
+    imagePath: getImagePath(output, dishId),
     caption: isBlind ? String(index + 1) : dishId,
   }));
   await mkdir(PREVIEW_DIRECTORY, { recursive: true });
-  for (let start = 0; start < tiles.length; start += TILES_PER_SHEET) {
-    const sheetPath = `${PREVIEW_DIRECTORY}/${isBlind ? 'blind' : 'sheet'}-${start / TILES_PER_SHEET + 1}.png`;
-    await writeContactSheet(tiles.slice(start, start + TILES_PER_SHEET), sheetPath);
+  for (let startIndex = 0; startIndex < tiles.length; startIndex += TILES_PER_SHEET) {
+    const sheetPath = `${PREVIEW_DIRECTORY}/${isBlind ? 'blind' : 'sheet'}-${startIndex / TILES_PER_SHEET + 1}.png`;
+    await writeContactSheet(tiles.slice(startIndex, startIndex + TILES_PER_SHEET), sheetPath);
     console.log(`Wrote ${sheetPath}`);
   }
   if (isBlind) {
@@ -73,9 +73,9 @@ async function runCommand(): Promise<void> {
   });
   const dishIds = flags.all ? Object.keys(SCENES) : positionals;
   if (dishIds.length === 0) throw new RangeError('expected --all or at least one dishId, received neither');
-  const target = flags.draft ? DRAFT_TARGET : FINAL_TARGET;
-  if (!flags['sheet-only']) await renderDishes(dishIds, target);
-  await writeContactSheets(dishIds, target, flags.blind);
+  const output = flags.draft ? DRAFT_OUTPUT : FINAL_OUTPUT;
+  if (!flags['sheet-only']) await renderDishes(dishIds, output);
+  await writeContactSheets(dishIds, output, flags.blind);
 }
 
 runCommand().catch((error: unknown) => {

@@ -63,7 +63,7 @@ export function strokePath(path: string, color: string, width: number, opacity =
   return `<path d="${path}" fill="none" ${stroke} stroke-linecap="round" stroke-linejoin="round"/>`;
 }
 
-export function fillRadial(path: string, ...stops: GradientStop[]): string {
+export function fillGradient(path: string, ...stops: GradientStop[]): string {
   const definition = stops.map(([offset, color]) => `<stop offset="${offset}" stop-color="${color}"/>`).join('');
   const id = createId(definition);
   return `<radialGradient id="${id}">${definition}</radialGradient>${fillPath(path, `url(#${id})`)}`;
@@ -83,7 +83,7 @@ export function repeatMarkup(count: number, drawItem: (index: number, ratio: num
 }
 
 /** Repeats `markup` at `count` equal rotations around the origin. */
-export function repeatAround(count: number, markup: string): string {
+export function repeatMarkupRadially(count: number, markup: string): string {
   return repeatMarkup(count, (_, ratio) => `<g transform="rotate(${ratio * 360})">${markup}</g>`);
 }
 

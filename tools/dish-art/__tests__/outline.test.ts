@@ -1,4 +1,4 @@
-import { createCircle, getInsideDistance, locateOnOutline } from '../math/outline';
+import { createCircle, getInsideDistance, getOutlinePosition } from '../math/outline';
 
 describe('getInsideDistance', () => {
   it('is positive inside the outline', () => {
@@ -10,11 +10,11 @@ describe('getInsideDistance', () => {
   });
 });
 
-describe('locateOnOutline', () => {
+describe('getOutlinePosition', () => {
   it.each([0, 0.03, 0.2, 0.45, 0.7, 0.99])('keeps the inset at ratio %d of a rounded rectangle', (ratio) => {
     const outline = { radiusX: 200, radiusY: 100, cornerRadius: 40 };
 
-    const { point } = locateOnOutline(outline, ratio, 15);
+    const { point } = getOutlinePosition(outline, ratio, 15);
 
     expect(getInsideDistance(outline, ...point)).toBeCloseTo(15);
   });

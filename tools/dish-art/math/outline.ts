@@ -35,11 +35,11 @@ export function getPerimeter({ radiusX, radiusY, cornerRadius }: Outline): numbe
 }
 
 /** The point `inset` units inside `outline` at `ratio` of its perimeter, and the outward direction there. */
-export function locateOnOutline(outline: Outline, ratio: number, inset: number): { point: Point; radians: number } {
+export function getOutlinePosition(outline: Outline, ratio: number, inset: number): { point: Point; radians: number } {
   const { radiusX, radiusY, cornerRadius } = outline;
   const arcLength = (TAU * cornerRadius) / 4;
   let distance = ratio * getPerimeter(outline);
-  // Each quarter of the walk is a corner arc followed by a straight side.
+  // Each quarter of the perimeter is a corner arc followed by a straight side.
   for (const [index, [signX, signY]] of CORNER_SIGNS.entries()) {
     const sideLength = 2 * ((index % 2 === 0 ? radiusX : radiusY) - cornerRadius);
     if (distance <= arcLength + sideLength) {

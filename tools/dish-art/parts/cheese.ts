@@ -18,7 +18,7 @@ export const GRATIN: Surface = {
   ],
 };
 
-const CHEESE = { gloss: 0.15, translucency: 1, bevel: 8, bumps: [[0.8, 14]] } satisfies Partial<Surface>;
+const CHEESE_MATERIAL = { gloss: 0.15, translucency: 1, bevel: 8, bumps: [[0.8, 14]] } satisfies Partial<Surface>;
 
 /** A pool of melted cheese. Place it in drape mode. */
 function createMeltedCheese(random: Random): Part {
@@ -60,7 +60,7 @@ function createParmesanShaving(random: Random): Part {
 }
 
 const AGED_CHEESE: Surface = {
-  ...CHEESE,
+  ...CHEESE_MATERIAL,
   color: '#f5d684',
   terraces: [3, 44],
   stains: [['#fdf2cc', 6, 0.35, 0.7]],
@@ -69,14 +69,16 @@ const AGED_CHEESE: Surface = {
 
 /** A wedge with its tip at the left. The cut `side` is drawn below the `top`, so that it shows from above. */
 function defineCheeseWedge(top: Surface, side: Surface): Assembly {
-  const form = { thickness: 8, bevel: 8, warp: [2.5, 30] } as const;
+  const baseMaterial = { thickness: 8, bevel: 8, warp: [2.5, 30] } as const;
   return {
     layers: [
-      placeItem(() => createSolid(side, 'M-170 -14L160 14V104L-170 72Z', [350, 220], form), {
+      placeItem(() => createSolid(side, 'M-170 -14L160 14V104L-170 72Z', [350, 220], baseMaterial), {
         elevation: 36,
         slope: [0, -0.2],
       }),
-      placeItem(() => createSolid(top, 'M-172 -8L85 -145Q165 -80 162 22Z', [350, 300], form), { elevation: 42 }),
+      placeItem(() => createSolid(top, 'M-172 -8L85 -145Q165 -80 162 22Z', [350, 300], baseMaterial), {
+        elevation: 42,
+      }),
     ],
   };
 }
@@ -101,7 +103,7 @@ const WHITE_CHEESE: Surface = {
 };
 
 const GORGONZOLA: Surface = {
-  ...CHEESE,
+  ...CHEESE_MATERIAL,
   color: '#f9f0d2',
   stains: [
     ['#9ab09c', 26, 0.2, 0.7],
@@ -113,13 +115,13 @@ export const SIRENE = {
   crumb: defineCrumb(8, ['#ffffff', '#fffdf4'], { translucency: 1 }),
   grated: defineStrip([40, 11], ['#ffffff', '#fffdf4'], { gloss: 0.1, translucency: 1 }),
   dice: overrideMaterial(defineDice(48, ['#fffdf4']), { gloss: 0.15, translucency: 1, bumps: [[1, 9]] }),
-  slab: defineBlock({ ...CHEESE, color: '#fffdf4', warp: [4, 20], bumps: [[1.4, 12]] }, [180, 105], 26, 6),
+  slab: defineBlock({ ...CHEESE_MATERIAL, color: '#fffdf4', warp: [4, 20], bumps: [[1.4, 12]] }, [180, 105], 26, 6),
   baked: defineChunk(defineCrust('#fdf0cc', '#efb850', '#b8641c', 30), [130, 105]),
 };
 
 export const KASHKAVAL = {
   grated: defineStrip([55, 9], ['#fadb74', '#fce698'], { gloss: 0.2, translucency: 1 }),
-  slice: defineSector({ ...CHEESE, color: '#fad666', gloss: 0.35, edge: ['#f0bc3c', 8, 0.7] }, 215, 44, 12),
+  slice: defineSector({ ...CHEESE_MATERIAL, color: '#fad666', gloss: 0.35, edge: ['#f0bc3c', 8, 0.7] }, 215, 44, 12),
   melted: definePool(defineCream('#fdeaa4', '#fbdc78'), [140, 95], 0.3),
   browned: addStains(createMeltedCheese, ['#f8c840', 40, -0.5, 0.7], ['#a85014', 22, 0.3, 0.8]),
 };
@@ -139,8 +141,8 @@ export const MOZZARELLA = {
 
 export const CHEESES = {
   brie: defineCheeseWedge(
-    { ...CHEESE, color: '#fffdf8', streaks: ['#e6dcc8', 90, 9, 0.6] },
-    { ...CHEESE, color: '#fbdf8e', gloss: 0.6, edge: ['#fffdf8', 15, 1] },
+    { ...CHEESE_MATERIAL, color: '#fffdf8', streaks: ['#e6dcc8', 90, 9, 0.6] },
+    { ...CHEESE_MATERIAL, color: '#fbdf8e', gloss: 0.6, edge: ['#fffdf8', 15, 1] },
   ),
   feta: defineBlock({ ...WHITE_CHEESE, bevel: 8, warp: [3, 18] }, [300, 205], 26, 6),
   goat: defineDisc({ ...WHITE_CHEESE, bevel: 8, edge: ['#e2cc98', 13, 1] }, [135, 132], 20),

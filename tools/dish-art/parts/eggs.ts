@@ -6,19 +6,19 @@ import { definePool } from './generic/coatings';
 import { overrideMaterial } from './generic/modifiers';
 import { defineCrumb, defineStrip } from './generic/pieces';
 import { createSolid, defineDisc } from './generic/shapes';
-import { CRUSTS, defineCrust, WET } from './generic/surfaces';
+import { CRUSTS, defineCrust, WET_MATERIAL } from './generic/surfaces';
 import { BACON } from './meat/cured';
 import { SAUCES } from './sauces';
 
 function createSoftEggHalf(): Part {
-  const yolk = svg.fillRadial(
+  const yolk = svg.fillGradient(
     svg.buildEllipse(42, 39),
     [0, '#ee7a04'],
     [0.62, '#f7960c'],
     [0.86, '#fbb62c'],
     [1, '#fbd772'],
   );
-  const hollow = svg.fillRadial(
+  const yolkRelief = svg.fillGradient(
     svg.buildEllipse(41, 38),
     [0, '#c0c0c0'],
     [0.5, '#909090'],
@@ -29,9 +29,9 @@ function createSoftEggHalf(): Part {
     size: [154, 120],
     markup:
       svg.fillPath('M-74 0C-74 -82 74 -72 76 0C74 72 -74 82 -74 0Z', '#fbf2de') + svg.transformMarkup(yolk, [-10, 0]),
-    relief: svg.transformMarkup(hollow, [-10, 0]),
+    relief: svg.transformMarkup(yolkRelief, [-10, 0]),
     material: {
-      ...WET,
+      ...WET_MATERIAL,
       thickness: 12,
       bevel: 7,
       reliefBlur: 2,
@@ -45,7 +45,7 @@ function createSoftEggHalf(): Part {
 
 function createBoiledEggQuarter(random: Random): Part {
   const outline = 'M-74 -16Q0 -40 74 -16C62 58 -66 58 -74 -16Z';
-  const yolk = svg.fillRadial(svg.buildBlob(random, 40, 38, 0.05), [0.4, '#f8b420'], [1, '#fbd04c']);
+  const yolk = svg.fillGradient(svg.buildBlob(random, 40, 38, 0.05), [0.4, '#f8b420'], [1, '#fbd04c']);
   return {
     size: [150, 84],
     markup: svg.fillWithDetails(outline, '#fefbf2', svg.transformMarkup(yolk, [-4, -20])),
@@ -57,13 +57,13 @@ function createBoiledEggQuarter(random: Random): Part {
 function createYolk(): Part {
   return {
     size: [88, 86],
-    markup: svg.fillRadial(svg.buildEllipse(43, 42), [0.3, '#fbb214'], [0.85, '#f7980a'], [1, '#f9b840']),
-    material: { ...WET, translucency: 1, thickness: 22, bevel: 40 },
+    markup: svg.fillGradient(svg.buildEllipse(43, 42), [0.3, '#fbb214'], [0.85, '#f7980a'], [1, '#f9b840']),
+    material: { ...WET_MATERIAL, translucency: 1, thickness: 22, bevel: 40 },
   };
 }
 
 const EGG_WHITE: Surface = {
-  ...WET,
+  ...WET_MATERIAL,
   color: '#fefbf2',
   translucency: 0.9,
   bumps: [
@@ -86,7 +86,7 @@ function createPoachedEgg(random: Random): Part {
     size: [250, 215],
     markup: svg.fillPath(svg.buildBlob(random, 112, 94, 0.08, 11), '#fffdf6') + yolk,
     relief: svg.strokePath(folds, '#000', 5),
-    material: { ...WET, thickness: 56, bevel: 86, warp: [4, 36], bumps: [[1.4, 30]], reliefBlur: 3 },
+    material: { ...WET_MATERIAL, thickness: 56, bevel: 86, warp: [4, 36], bumps: [[1.4, 30]], reliefBlur: 3 },
   };
 }
 
@@ -96,8 +96,8 @@ function createRunnyYolk(): Part {
     'M-30 0C-30 -44 30 -36 60 -22S110 -24 134 -46C200 -70 214 60 146 56C110 50 110 20 66 24S-30 46 -30 0Z';
   return {
     size: [410, 130],
-    markup: svg.fillRadial(outline, [0.2, '#f9960a'], [1, '#fcb818']),
-    material: { ...WET, translucency: 1, thickness: 8, bevel: 20 },
+    markup: svg.fillGradient(outline, [0.2, '#f9960a'], [1, '#fcb818']),
+    material: { ...WET_MATERIAL, translucency: 1, thickness: 8, bevel: 20 },
   };
 }
 
@@ -110,7 +110,7 @@ const createScrambledEgg = defineCrumb(22, ['#fbd650', '#fde68c', '#f8c634'], {
 function createOmelette(): Part {
   const surface = defineCrust('#fbd95e', '#f2b432', '#c8741c', 34);
   const outline = 'M-345 -110C-340 270 340 270 345 -110Q340 -152 290 -154Q0 -176 -290 -154Q-340 -152 -345 -110Z';
-  const form = { thickness: 22, bevel: 34, warp: [5, 50], edge: ['#dc8e24', 12, 0.7] } as const;
+  const baseMaterial = { thickness: 22, bevel: 34, warp: [5, 50], edge: ['#dc8e24', 12, 0.7] } as const;
   return {
     ...createSolid(
       {
@@ -123,7 +123,7 @@ function createOmelette(): Part {
       },
       outline,
       [710, 350],
-      form,
+      baseMaterial,
     ),
     getHeight: (x, y) => 34 * Math.exp(-((x / 290) ** 2) - ((y + 60) / 130) ** 2),
   };

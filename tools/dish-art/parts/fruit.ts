@@ -7,11 +7,11 @@ import { overrideMaterial } from './generic/modifiers';
 import { defineDice, defineGrain, defineRing } from './generic/pieces';
 import { applyOverlay, createSolid, defineBall, defineBlock, defineDisc, defineSector } from './generic/shapes';
 import { defineRoundSlice } from './generic/slices';
-import { WET } from './generic/surfaces';
+import { WET_MATERIAL } from './generic/surfaces';
 
 function drawCitrusCore(color: string, lightColor: string): string {
   const segment = 'M7 0L39 -10Q43 0 39 10Z';
-  return svg.repeatAround(
+  return svg.repeatMarkupRadially(
     9,
     svg.fillPath(segment, color) +
       svg.strokePath(segment, color, 3.4) +
@@ -35,14 +35,21 @@ function defineCitrusWedge(flesh: string, pith: string, skin: string): PartFacto
       flesh,
       membranes + svg.strokePath(rind, pith, 25) + svg.strokePath(rind, skin, 14),
     ),
-    material: { ...WET, translucency: 1, thickness: 14, bevel: 9, bumps: [[0.5, 5]], stains: [[pith, 4, 0.55, 0.35]] },
+    material: {
+      ...WET_MATERIAL,
+      translucency: 1,
+      thickness: 14,
+      bevel: 9,
+      bumps: [[0.5, 5]],
+      stains: [[pith, 4, 0.55, 0.35]],
+    },
     getHeight: (x, y) => 20 - y * 0.2 - (x * x) / 520,
   });
 }
 
 const createOrangeSegment: PartFactory = (random) =>
   createSolid(
-    { ...WET, color: '#fb8c10', translucency: 1, streaks: ['#fdc658', 4, 26, 0.8], bumps: [[0.5, 6]] },
+    { ...WET_MATERIAL, color: '#fb8c10', translucency: 1, streaks: ['#fdc658', 4, 26, 0.8], bumps: [[0.5, 6]] },
     `M-70 -16Q0 ${random(-26, -12)} 70 -16C56 56 -56 56 -70 -16Z`,
     [144, 84],
     { thickness: 20, bevel: 18 },
@@ -65,7 +72,7 @@ function createAvocadoSlice(random: Random): Part {
 
 function createBlueberry(random: Random): Part {
   const drawCalyx = (color: string): string =>
-    svg.transformMarkup(svg.repeatAround(5, svg.fillPath('M0 -5L9 0L0 5Z', color)), [5, 0]);
+    svg.transformMarkup(svg.repeatMarkupRadially(5, svg.fillPath('M0 -5L9 0L0 5Z', color)), [5, 0]);
   const createBerry = defineBall({ color: '#2c3468', gloss: 0.4, stains: [['#6476b0', 24, 0, 0.6]] }, [56, 54]);
   const berry = createBerry(random);
   return { ...berry, markup: berry.markup + drawCalyx('#16162e'), relief: drawCalyx('#000') };
@@ -84,10 +91,10 @@ const RASPBERRY: Assembly = {
 
 /** A slice with its tip at the origin and its rind 300 units along the x axis. */
 function createWatermelonSlice(random: Random): Part {
-  const flesh = { ...WET, color: '#2a6a24', bevel: 8, bumps: [[0.7, 6]] as const };
-  const sector = defineSector(flesh, 300, 50, 26)(random);
+  const skin = { ...WET_MATERIAL, color: '#2a6a24', bevel: 8, bumps: [[0.7, 6]] as const };
+  const sector = defineSector(skin, 300, 50, 26)(random);
   const rind = svg.drawCircle(ORIGIN, 286, '#8cc04c') + svg.blurMarkup(3, svg.drawCircle(ORIGIN, 277, '#eef4c8'));
-  const pulp = svg.blurMarkup(5, svg.fillRadial(svg.buildEllipse(258), [0.6, '#e62a34'], [1, '#f65c54']));
+  const pulp = svg.blurMarkup(5, svg.fillGradient(svg.buildEllipse(258), [0.6, '#e62a34'], [1, '#f65c54']));
   const seed = svg.fillPath('M-11 0Q8 -12 10 0Q8 12 -11 0Z', '#28140e');
   const seeds = svg.repeatMarkup(7, (index) => {
     const offset: Point = [(index % 2 === 0 ? 195 : 135) + random(-14, 14), 0];
@@ -99,7 +106,7 @@ function createWatermelonSlice(random: Random): Part {
 function defineWrinkledFruit(color: string, crestColor: string, size: Point, wrinkleDepth: number): PartFactory {
   const createFruit = defineDisc(
     {
-      ...WET,
+      ...WET_MATERIAL,
       color,
       crest: [crestColor, 3, 0.6],
       bumps: [[2, 20]],
@@ -129,7 +136,7 @@ function createDriedPear(): Part {
     size: [214, 110],
     markup: svg.fillPath(outline, '#dca452') + core,
     relief: core,
-    material: { ...WET, thickness: 12, bevel: 8, warp: [3, 22], bumps: [[1.4, 14]], edge: ['#7a3a12', 11, 1] },
+    material: { ...WET_MATERIAL, thickness: 12, bevel: 8, warp: [3, 22], bumps: [[1.4, 14]], edge: ['#7a3a12', 11, 1] },
   };
 }
 
@@ -145,7 +152,7 @@ export const FRUIT = {
   banana: defineRoundSlice(
     54,
     ['#f8e49c', '#fcf0c0', '#e8cc7c'],
-    svg.repeatAround(
+    svg.repeatMarkupRadially(
       3,
       svg.strokePath('M0 0H26', '#e2be6c', 7) + svg.mirrorMarkup(svg.drawCircle([13, 7], 2.2, '#7a5630')),
     ),
@@ -153,9 +160,17 @@ export const FRUIT = {
   blueberry: createBlueberry,
   grape: defineBall({ color: '#6e2450', gloss: 0.7, translucency: 0.6, stains: [['#a86c98', 40, 0.1, 0.5]] }, [70, 60]),
   mango: defineDice(56, ['#fdb618', '#fcc632']),
-  olive: defineBall({ ...WET, color: '#25141a', translucency: 0, stains: [['#54262e', 30, 0.1, 0.6]] }, [64, 48]),
-  pineapple: defineBlock({ ...WET, color: '#fcd63c', bevel: 8, streaks: ['#f0a018', 70, 5, 0.8] }, [84, 60], 22, 7),
-  pomegranate: defineBall({ ...WET, color: '#c4102c' }, [27, 20]),
+  olive: defineBall(
+    { ...WET_MATERIAL, color: '#25141a', translucency: 0, stains: [['#54262e', 30, 0.1, 0.6]] },
+    [64, 48],
+  ),
+  pineapple: defineBlock(
+    { ...WET_MATERIAL, color: '#fcd63c', bevel: 8, streaks: ['#f0a018', 70, 5, 0.8] },
+    [84, 60],
+    22,
+    7,
+  ),
+  pomegranate: defineBall({ ...WET_MATERIAL, color: '#c4102c' }, [27, 20]),
   raspberry: RASPBERRY,
   watermelon: createWatermelonSlice,
 };
@@ -171,5 +186,5 @@ export const DRIED_FRUIT = {
   apricot: defineWrinkledFruit('#ee7e12', '#fbaa30', [112, 98], 2),
   pear: createDriedPear,
   prune: defineWrinkledFruit('#2e1216', '#5c2a26', [120, 88], 5),
-  raisin: defineBall({ ...WET, color: '#4e2012', bumps: [[1.8, 6]] }, [30, 20]),
+  raisin: defineBall({ ...WET_MATERIAL, color: '#4e2012', bumps: [[1.8, 6]] }, [30, 20]),
 };

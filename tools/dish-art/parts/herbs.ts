@@ -6,24 +6,24 @@ import type { Assembly, Material, Part, PartFactory } from '../scene';
 import * as svg from '../svg';
 import { defineCrumb, defineFlake } from './generic/pieces';
 
-export const LEAF: Material = { thickness: 3, bevel: 2, gloss: 0.3, roughness: 0.5, translucency: 0.4 };
+export const LEAF_MATERIAL: Material = { thickness: 3, bevel: 2, gloss: 0.3, roughness: 0.5, translucency: 0.4 };
 
 /** A veined leaf, 112 units long, that points along the x axis. */
 export function defineLeaf(color: string, veinColor: string, width: number, gloss: number): PartFactory {
-  const bulge = width * 0.66;
+  const controlY = width * 0.66;
   const veins = `M-54 0H54${svg.repeatMarkup(4, (index) => {
-    const reach = width * (0.4 - index * 0.065);
-    return `M${index * 21 - 44} 0q10 ${reach * 0.7} 29 ${reach}`;
+    const extentY = width * (0.4 - index * 0.065);
+    return `M${index * 21 - 44} 0q10 ${extentY * 0.7} 29 ${extentY}`;
   })}`;
   return (random) => ({
     size: [136, width + 4],
     markup:
       svg.strokePath(`M-65 ${random(-4, 4)}L-48 0`, veinColor, 4) +
-      svg.fillPath(`M-52 0C-46 ${-bulge} 20 ${-bulge} 60 0C20 ${bulge} -46 ${bulge} -52 0Z`, color) +
+      svg.fillPath(`M-52 0C-46 ${-controlY} 20 ${-controlY} 60 0C20 ${controlY} -46 ${controlY} -52 0Z`, color) +
       svg.mirrorMarkup(svg.strokePath(veins, veinColor, 1.2, 0.7)),
     relief: svg.mirrorMarkup(svg.strokePath(veins, '#000', 2.5)),
     material: {
-      ...LEAF,
+      ...LEAF_MATERIAL,
       gloss,
       roughness: 0.35,
       thickness: 8,
@@ -48,11 +48,11 @@ const createCinnamonStick: PartFactory = () => ({
 const DILL_COLORS = ['#2f7226', '#458a2c'];
 
 function createDillNeedle(random: Random): Part {
-  const fork = random() < 0.5 ? 'M-2 0L6 -6' : '';
+  const branchPath = random() < 0.5 ? 'M-2 0L6 -6' : '';
   return {
     size: [22, 16],
-    markup: svg.strokePath(`M-8 0Q0 ${random(-4, 4)} 9 0${fork}`, pickItem(random, DILL_COLORS), 1.9),
-    material: { ...LEAF, thickness: 0.8 },
+    markup: svg.strokePath(`M-8 0Q0 ${random(-4, 4)} 9 0${branchPath}`, pickItem(random, DILL_COLORS), 1.9),
+    material: { ...LEAF_MATERIAL, thickness: 0.8 },
   };
 }
 
@@ -69,7 +69,7 @@ function createParsleyLeaf(random: Random): Part {
       svg.strokePath('M-32 4Q-12 0 4 0', '#6fa63a', 3) +
       svg.mirrorMarkup(svg.transformMarkup(leaflet, [-5, 0], random(58, 78), 0.85)) +
       svg.transformMarkup(leaflet, [2, 0], random(-10, 10)),
-    material: { ...LEAF, warp: [2, 18], bumps: [[2.5, 18]], stains: [['#69ad32', 20, 0.2, 0.5]] },
+    material: { ...LEAF_MATERIAL, warp: [2, 18], bumps: [[2.5, 18]], stains: [['#69ad32', 20, 0.2, 0.5]] },
     getHeight: () => 6,
   };
 }
@@ -100,7 +100,7 @@ function createDillSprig(random: Random): Part {
   return {
     size: [210, 170],
     markup: drawDillBranch(random, [-80, 0], 0, 135, 2),
-    material: { ...LEAF, gloss: 0.1, thickness: 1.5, bumps: [[1.5, 40]] },
+    material: { ...LEAF_MATERIAL, gloss: 0.1, thickness: 1.5, bumps: [[1.5, 40]] },
     getHeight: () => 3,
   };
 }
@@ -122,7 +122,7 @@ function defineSprig([leafLength, leafWidth]: Point, leafCount: number, colors: 
     return {
       size: [190 + leafLength * 2, leafLength * 2],
       markup: svg.strokePath('M-98 0H88', '#6e5a30', 3.5) + leaves,
-      material: { ...LEAF, warp: [7, 110], bumps: [[2, 14]] },
+      material: { ...LEAF_MATERIAL, warp: [7, 110], bumps: [[2, 14]] },
       getHeight: () => 5,
     };
   };

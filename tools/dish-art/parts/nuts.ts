@@ -5,7 +5,7 @@ import * as svg from '../svg';
 import { overrideMaterial } from './generic/modifiers';
 import { defineCrumb, defineGrain } from './generic/pieces';
 import { defineBall } from './generic/shapes';
-import { WET } from './generic/surfaces';
+import { WET_MATERIAL } from './generic/surfaces';
 
 function createWalnut(random: Random): Part {
   const grooves = `M-36 0H36M-24 26q12 -4 6 -14M${random(-3, 3)} 32q-7 -10 3 -19M24 24q-9 -2 -6 -12`;
@@ -40,7 +40,7 @@ export const NUTS = {
     edge: ['#c88a48', 4, 0.8],
   }),
   chestnut: defineBall(
-    { ...WET, color: '#a8662c', streaks: ['#4e240c', 60, 6, 0.9], edge: ['#5c2c10', 10, 0.8] },
+    { ...WET_MATERIAL, color: '#a8662c', streaks: ['#4e240c', 60, 6, 0.9], edge: ['#5c2c10', 10, 0.8] },
     [70, 62],
   ),
   peanut: defineCrumb(11, ['#e2b672', '#f0d49c', '#c98e48']),

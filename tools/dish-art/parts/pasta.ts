@@ -9,7 +9,7 @@ import { overrideMaterial } from './generic/modifiers';
 import { defineStrip } from './generic/pieces';
 import { defineSquarePortion, type Stratum } from './generic/portions';
 import { defineRoundSlice } from './generic/slices';
-import { CRUSTS, defineCream, defineSear, WET } from './generic/surfaces';
+import { CRUSTS, defineCream, defineSear, WET_MATERIAL } from './generic/surfaces';
 
 /** A twirled nest of radius 330 whose top is at elevation 45. */
 export function createNestLayers(noodles: PartFactory): Layer[] {
@@ -20,7 +20,7 @@ export function createNestLayers(noodles: PartFactory): Layer[] {
   ];
 }
 
-const BOILED_DOUGH: Material = { ...WET, gloss: 0.6, thickness: 16, bevel: 18, warp: [1.5, 50] };
+const BOILED_DOUGH: Material = { ...WET_MATERIAL, gloss: 0.6, thickness: 16, bevel: 18, warp: [1.5, 50] };
 
 function createPenne(random: Random): Part {
   const color = pickItem(random, ['#f6b04c', '#f29c3c', '#f8c060']);
@@ -140,7 +140,7 @@ function defineNoodles(colors: readonly string[], strandWidth: number, waviness 
     return {
       size: [250 + strandWidth, 110 + strandWidth * 7.2],
       markup: svg.repeatMarkup(5, (index) => svg.strokePath(buildStrand(index), pickItem(random, colors), strandWidth)),
-      material: { ...WET, gloss: 0.6, thickness: 6, bevel: 4.5 },
+      material: { ...WET_MATERIAL, gloss: 0.6, thickness: 6, bevel: 4.5 },
       getHeight: (x, y) => 12 - (x * x) / 520 + 2 * sampleNoise(x / 40 + phase, y / 14),
     };
   };

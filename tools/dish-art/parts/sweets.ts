@@ -5,7 +5,7 @@ import * as svg from '../svg';
 import { defineDusting } from './generic/coatings';
 import { defineMoldedDessert, defineSquarePortion, type Stratum } from './generic/portions';
 import { createSolid, defineChunk, defineDisc, defineRoll } from './generic/shapes';
-import { defineBroth, defineCream, WET } from './generic/surfaces';
+import { defineBroth, defineCream, WET_MATERIAL } from './generic/surfaces';
 import { WALNUT } from './nuts';
 
 /** A thread that crosses a chunk at the origin, with a bow and a long end. Place it in drape mode. */
@@ -40,7 +40,13 @@ const createCakeOpening = defineDisc(
 function createMoltenCenter(): Part {
   const flow =
     'M-84 -130C-80 -215 84 -215 88 -130C92 -70 70 -30 120 -6C190 6 246 30 226 74C206 112 140 92 104 118C60 156 -30 150 -70 122C-150 124 -190 70 -140 30C-70 -6 -88 -60 -84 -130Z';
-  const chocolate: Surface = { ...WET, color: '#4a1c0a', gloss: 1.6, bumps: [[3.5, 80]], edge: ['#280c04', 18, 0.8] };
+  const chocolate: Surface = {
+    ...WET_MATERIAL,
+    color: '#4a1c0a',
+    gloss: 1.6,
+    bumps: [[3.5, 80]],
+    edge: ['#280c04', 18, 0.8],
+  };
   return {
     ...createSolid(chocolate, flow, [500, 410], { thickness: 16, bevel: 26, reliefBlur: 7, reliefDepth: 9 }),
     relief: svg.strokePath('M-30 -150Q-20 -30 -70 50M34 -140Q20 10 130 48M0 -40Q-6 50 24 96', '#fff', 20),
@@ -82,7 +88,7 @@ const HALVA_CHUNK: Assembly = {
 export const SWEETS = {
   cremeCaramel: defineMoldedDessert(
     {
-      ...WET,
+      ...WET_MATERIAL,
       color: '#ffdf84',
       translucency: 1,
       streaks: ['#e8a434', 22, 260, 0.6],

@@ -1,4 +1,4 @@
-// Stage 4: finds how much of a light source each pixel of the height field sees.
+// Stage 4: computes the unoccluded fraction of a light source at each pixel of the height field.
 import { clampValue } from '../math/geometry';
 import { blurPlane, createPlane, type Plane } from '../math/plane';
 import { SCENE_SIZE } from '../scene';
@@ -9,13 +9,13 @@ export interface AreaLight {
   /** Horizon slopes between these two values form the penumbra. */
   minimumSlope: number;
   maximumSlope: number;
-  /** Reach of the occluder search in scene units. */
+  /** Radius of the occluder search in scene units. */
   maximumDistance: number;
   /** Growth of the search distance at each step. */
   stepFactor: number;
 }
 
-const GOLDEN_RATIO = 0.618;
+const INVERSE_GOLDEN_RATIO = 0.618;
 
 /** Raises `horizon` to the slope from each pixel to the pixel at the given offset. */
 function raiseHorizon(horizon: Float32Array, { width, height, values }: Plane, offsetX: number, offsetY: number): void {
@@ -40,7 +40,7 @@ export function computeVisibility(heights: Plane, light: AreaLight): Plane {
   azimuths.forEach((azimuth, azimuthIndex) => {
     horizon.fill(0);
     // Each azimuth starts at another distance, which prevents banding.
-    const firstDistance = 1.5 * stepFactor ** ((azimuthIndex * GOLDEN_RATIO) % 1);
+    const firstDistance = 1.5 * stepFactor ** ((azimuthIndex * INVERSE_GOLDEN_RATIO) % 1);
     for (let distance = firstDistance; distance < maximumPixels; distance = distance * stepFactor + 0.5) {
       raiseHorizon(
         horizon,

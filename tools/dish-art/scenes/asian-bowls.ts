@@ -1,4 +1,4 @@
-import { serveInBowl, serveInDeepPlate, serveInPan, serveOnPlate } from '../layouts';
+import { createBowlScene, createDeepPlateScene, createPanScene, createPlateScene } from '../layouts';
 import { EGGS } from '../parts/eggs';
 import { FRUIT } from '../parts/fruit';
 import { defineDrizzle, definePool, drapeSauce, fillVessel } from '../parts/generic/coatings';
@@ -26,7 +26,7 @@ const TERIYAKI_ROW = { count: 5, from: [132, -145], to: [7, 200] } as const;
 const RIGHT_ARC = { startAngle: -85, sweep: 230 };
 
 export const ASIAN_BOWL_SCENES: ScenesByDishId = {
-  'pile-teriyaki': serveInBowl({
+  'pile-teriyaki': createBowlScene({
     table: 'slate',
     cloth: ['sage', 'topLeft'],
     glaze: 'red',
@@ -50,7 +50,7 @@ export const ASIAN_BOWL_SCENES: ScenesByDishId = {
       scatterItems(SPRING_ONION.ring, { count: 16, x: 70, y: 30, radius: 150, scale: 1.15 }),
     ],
   }),
-  poke: serveInBowl({
+  poke: createBowlScene({
     table: 'rose',
     glaze: 'teal',
     topLeft: 'soySauce',
@@ -74,7 +74,7 @@ export const ASIAN_BOWL_SCENES: ScenesByDishId = {
       scatterItems([SEEDS.sesame, SEEDS.blackSesame], { count: 170, radius: 290, scale: 1.15 }),
     ],
   }),
-  'parzhen-oriz': serveInBowl({
+  'parzhen-oriz': createBowlScene({
     table: 'plumStone',
     glaze: 'blueMeander',
     topRight: 'soySauce',
@@ -86,7 +86,7 @@ export const ASIAN_BOWL_SCENES: ScenesByDishId = {
       scatterItems(SPRING_ONION.ring, { count: 26, radius: 270, sink: 2, scale: 1.2 }),
     ],
   }),
-  'sladko-kiselo-pile': serveOnPlate({
+  'sladko-kiselo-pile': createPlateScene({
     table: 'navyStone',
     glaze: 'celadon',
     topRight: 'chopsticks',
@@ -100,7 +100,7 @@ export const ASIAN_BOWL_SCENES: ScenesByDishId = {
       ),
     ],
   }),
-  'tofu-s-brokoli': serveInDeepPlate({
+  'tofu-s-brokoli': createDeepPlateScene({
     table: 'terracotta',
     cloth: ['charcoal', 'bottomRight'],
     glaze: 'white',
@@ -115,7 +115,7 @@ export const ASIAN_BOWL_SCENES: ScenesByDishId = {
       scatterItems(SEEDS.sesame, { count: 200, radius: 300, scale: 1.25 }),
     ],
   }),
-  'tikka-masala': serveInPan({
+  'tikka-masala': createPanScene({
     table: 'greenStone',
     cloth: ['burgundy', 'bottomRight'],
     glaze: 'steel',
@@ -132,7 +132,7 @@ export const ASIAN_BOWL_SCENES: ScenesByDishId = {
       scatterItems(LEAVES.parsley, { count: 4, x: 90, y: 20, radius: 60, scale: 1.25 }),
     ],
   }),
-  'kari-s-nahut': serveInDeepPlate({
+  'kari-s-nahut': createDeepPlateScene({
     table: 'plumStone',
     cloth: ['mustard', 'topLeft'],
     glaze: 'cobalt',

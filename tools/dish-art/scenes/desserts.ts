@@ -1,4 +1,4 @@
-import { serveInBakingDish, serveOnPlate } from '../layouts';
+import { createBakingDishScene, createPlateScene } from '../layouts';
 import { BAKES } from '../parts/bakes';
 import { CREPES } from '../parts/dough/flatbreads';
 import { PASTRY } from '../parts/dough/pastry';
@@ -12,7 +12,7 @@ import { arrangeRing, arrangeRow, placeItem, placeItems, scatterItems } from '..
 import type { ScenesByDishId } from '../scene';
 
 export const DESSERT_SCENES: ScenesByDishId = {
-  palachinki: serveOnPlate({
+  palachinki: createPlateScene({
     table: 'tealWood',
     cloth: ['redStripes', 'bottomLeft'],
     glaze: 'blueLaurel',
@@ -28,7 +28,7 @@ export const DESSERT_SCENES: ScenesByDishId = {
       placeItems(WALNUT.half, {}, [-50, 285, 70], [45, 280, 10]),
     ],
   }),
-  baklava: serveInBakingDish({
+  baklava: createBakingDishScene({
     table: 'greenStone',
     cloth: ['burgundy', 'bottomLeft'],
     glaze: 'steel',
@@ -38,7 +38,7 @@ export const DESSERT_SCENES: ScenesByDishId = {
     bottomRight: 'lemon',
     food: [fillVessel(defineBroth('#9c5212', '#7a3a0c', '#c07420'), { elevation: -6 }), placeItem(PASTRY.baklava)],
   }),
-  'krem-karamel': serveOnPlate({
+  'krem-karamel': createPlateScene({
     table: 'sageWood',
     cloth: ['blueChecks', 'topLeft'],
     glaze: 'goldRim',
@@ -48,7 +48,7 @@ export const DESSERT_SCENES: ScenesByDishId = {
       placeItem(SWEETS.cremeCaramel, { y: -15, scale: 1.2 }),
     ],
   }),
-  'makaroni-na-furna': serveOnPlate({
+  'makaroni-na-furna': createPlateScene({
     table: 'whiteWood',
     cloth: ['blueStripes', 'bottomRight'],
     glaze: 'cobalt',
@@ -58,7 +58,7 @@ export const DESSERT_SCENES: ScenesByDishId = {
       placeItem(SWEETS.icingSugar, { y: -100, mode: 'drape' }),
     ],
   }),
-  tiramisu: serveOnPlate({
+  tiramisu: createPlateScene({
     table: 'rose',
     cloth: ['charcoal', 'topRight'],
     glaze: 'teal',
@@ -69,7 +69,7 @@ export const DESSERT_SCENES: ScenesByDishId = {
       placeItem(SWEETS.tiramisu, { y: -25, scale: 1.08 }),
     ],
   }),
-  'shokoladovo-sufle': serveOnPlate({
+  'shokoladovo-sufle': createPlateScene({
     table: 'plumStone',
     glaze: 'white',
     bottomLeft: 'spoon',
@@ -79,7 +79,7 @@ export const DESSERT_SCENES: ScenesByDishId = {
       placeItems(FRUIT.raspberry, { elevation: 8, scale: 1.15 }, [-305, 100, 0], [-265, 195, 70], [315, 70, 140]),
     ],
   }),
-  'byala-halva': serveOnPlate({
+  'byala-halva': createPlateScene({
     table: 'oak',
     cloth: ['embroidered', 'bottomLeft'],
     glaze: 'troyanBlue',

@@ -1,4 +1,4 @@
-import { serveInDeepPlate, serveInPan, serveInPot, serveOnPlate } from '../layouts';
+import { createDeepPlateScene, createPanScene, createPlateScene, createPotScene } from '../layouts';
 import { KASHKAVAL, SIRENE } from '../parts/cheese';
 import { EGGS } from '../parts/eggs';
 import { defineDrizzle, definePool, fillVessel } from '../parts/generic/coatings';
@@ -12,7 +12,7 @@ import { arrangeRing, arrangeRow, heapItems, placeItem, scatterItems, sprinkleIt
 import type { ScenesByDishId } from '../scene';
 
 export const EGG_SCENES: ScenesByDishId = {
-  shakshuka: serveInPan({
+  shakshuka: createPanScene({
     table: 'marble',
     cloth: ['blueStripes', 'bottomLeft'],
     glaze: 'castIron',
@@ -33,7 +33,7 @@ export const EGG_SCENES: ScenesByDishId = {
       arrangeRing(LEAVES.parsley, { count: 4, radius: 310, startAngle: 65, rotation: 50 }),
     ],
   }),
-  'mish-mash': serveInPan({
+  'mish-mash': createPanScene({
     table: 'sageWood',
     cloth: ['embroidered', 'bottomRight'],
     glaze: 'seasonedSteel',
@@ -55,7 +55,7 @@ export const EGG_SCENES: ScenesByDishId = {
       scatterItems(LEAVES.parsley, { count: 3, radius: 40, scale: 1.3 }),
     ],
   }),
-  'sirene-po-shopski': serveInPot({
+  'sirene-po-shopski': createPotScene({
     table: 'pine',
     cloth: ['embroidered', 'topLeft'],
     glaze: 'troyanBrown',
@@ -78,7 +78,7 @@ export const EGG_SCENES: ScenesByDishId = {
       sprinkleItems([FLAKES.chili, FLAKES.driedHerb, FLAKES.chili], { count: 260 }),
     ],
   }),
-  'yaytsa-po-panagyurski': serveInDeepPlate({
+  'yaytsa-po-panagyurski': createDeepPlateScene({
     table: 'oak',
     cloth: ['redStripes', 'bottomLeft'],
     glaze: 'troyanBlue',
@@ -100,7 +100,7 @@ export const EGG_SCENES: ScenesByDishId = {
       sprinkleItems([FLAKES.chili, FLAKES.chili, DROPS.paprikaOil], { count: 170, radius: 290 }),
     ],
   }),
-  omlet: serveOnPlate({
+  omlet: createPlateScene({
     table: 'whiteWood',
     cloth: ['yellowChecks', 'topLeft'],
     glaze: 'teal',
@@ -124,7 +124,7 @@ export const EGG_SCENES: ScenesByDishId = {
       scatterItems(LEAVES.parsley, { count: 3, y: -100, radius: 36, scale: 1.3 }),
     ],
   }),
-  'yaytsa-benedikt': serveOnPlate({
+  'yaytsa-benedikt': createPlateScene({
     table: 'rose',
     cloth: ['charcoal', 'topRight'],
     glaze: 'celadon',

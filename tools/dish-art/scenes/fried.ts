@@ -1,4 +1,4 @@
-import { serveInDeepPlate, serveInPan, serveOnBoard, serveOnPlate } from '../layouts';
+import { createBoardScene, createDeepPlateScene, createPanScene, createPlateScene } from '../layouts';
 import { SIRENE } from '../parts/cheese';
 import { CITRUS } from '../parts/fruit';
 import { fillVessel } from '../parts/generic/coatings';
@@ -21,7 +21,7 @@ import { createBakingPaper } from '../tableware/baking-paper';
 const PATTY_ARC = { radius: 230, startAngle: 112, sweep: 224 };
 
 export const FRIED_SCENES: ScenesByDishId = {
-  'parzheni-kyufteta': serveOnPlate({
+  'parzheni-kyufteta': createPlateScene({
     table: 'tealWood',
     cloth: ['redStripes', 'bottomLeft'],
     glaze: 'enamel',
@@ -34,7 +34,7 @@ export const FRIED_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.parsley, { count: 70, radius: 350, scale: 1.2 }),
     ],
   }),
-  'pileshki-drobcheta': serveInPan({
+  'pileshki-drobcheta': createPanScene({
     table: 'whiteWood',
     cloth: ['greenChecks', 'bottomLeft'],
     glaze: 'castIron',
@@ -56,7 +56,7 @@ export const FRIED_SCENES: ScenesByDishId = {
       scatterItems(LEAVES.parsley, { count: 3, radius: 36, scale: 1.2 }),
     ],
   }),
-  'pileshki-kriltsa': serveOnBoard({
+  'pileshki-kriltsa': createBoardScene({
     table: 'slate',
     board: 'round',
     topLeft: 'redChilies',
@@ -74,7 +74,7 @@ export const FRIED_SCENES: ScenesByDishId = {
       placeItem(SIDE_BOWLS.garlicDip, { scale: 1.15, elevation: 8 }),
     ],
   }),
-  'pileshki-hapki': serveOnPlate({
+  'pileshki-hapki': createPlateScene({
     table: 'pine',
     cloth: ['blueChecks', 'topRight'],
     glaze: 'celadon',
@@ -94,7 +94,7 @@ export const FRIED_SCENES: ScenesByDishId = {
       placeItem(SIDE_BOWLS.dillDip, { x: 165, y: 180, scale: 1.35, elevation: 26 }),
     ],
   }),
-  'chushki-byurek': serveOnPlate({
+  'chushki-byurek': createPlateScene({
     table: 'walnut',
     cloth: ['embroidered', 'bottomRight'],
     glaze: 'troyanCream',
@@ -109,7 +109,7 @@ export const FRIED_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.parsley, { count: 60, radius: 320, scale: 1.2 }),
     ],
   }),
-  'parzheni-tikvichki': serveOnPlate({
+  'parzheni-tikvichki': createPlateScene({
     table: 'blueWood',
     cloth: ['greenStripes', 'topLeft'],
     glaze: 'white',
@@ -122,7 +122,7 @@ export const FRIED_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.dill, { count: 130, radius: 370, scale: 1.3 }),
     ],
   }),
-  'kartofeni-kyufteta': serveOnPlate({
+  'kartofeni-kyufteta': createPlateScene({
     table: 'marble',
     cloth: ['sage', 'bottomLeft'],
     glaze: 'troyanBlue',
@@ -144,7 +144,7 @@ export const FRIED_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.parsley, { count: 70, radius: 330, scale: 1.2 }),
     ],
   }),
-  'parzheni-kartofi': serveInDeepPlate({
+  'parzheni-kartofi': createDeepPlateScene({
     table: 'smokedWood',
     cloth: ['blueChecks', 'bottomRight'],
     glaze: 'red',
@@ -154,7 +154,7 @@ export const FRIED_SCENES: ScenesByDishId = {
       scatterItems([SIRENE.grated, SIRENE.crumb], { count: 520, radius: 250, isClustered: true, sink: 4, scale: 1.2 }),
     ],
   }),
-  falafel: serveOnPlate({
+  falafel: createPlateScene({
     table: 'terracotta',
     cloth: ['blueStripes', 'topRight'],
     glaze: 'blueLaurel',
@@ -177,7 +177,7 @@ export const FRIED_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.parsley, { count: 70, radius: 340, scale: 1.2 }),
     ],
   }),
-  'vienski-shnitsel': serveOnPlate({
+  'vienski-shnitsel': createPlateScene({
     table: 'greenStone',
     cloth: ['burgundy', 'topLeft'],
     glaze: 'goldRim',

@@ -1,4 +1,4 @@
-import { serveInDeepPlate, serveInPan, serveOnBoard, serveOnPlate } from '../layouts';
+import { createBoardScene, createDeepPlateScene, createPanScene, createPlateScene } from '../layouts';
 import { SIRENE } from '../parts/cheese';
 import { FLATBREAD } from '../parts/dough/flatbreads';
 import { CITRUS } from '../parts/fruit';
@@ -29,7 +29,7 @@ const RIBEYE_END_ROW = { count: 2, from: [275, -35], to: [350, -20] } as const;
 const DUCK_ARC = { y: 330, radius: 430, startAngle: 233, sweep: 86 };
 
 export const GRILL_SCENES: ScenesByDishId = {
-  kebapcheta: serveOnPlate({
+  kebapcheta: createPlateScene({
     table: 'oak',
     cloth: ['redChecks', 'topLeft'],
     glaze: 'tavern',
@@ -44,7 +44,7 @@ export const GRILL_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.parsley, { count: 60, radius: 310 }),
     ],
   }),
-  'pileshki-sach': serveInPan({
+  'pileshki-sach': createPanScene({
     table: 'oak',
     cloth: ['embroidered', 'bottomRight'],
     glaze: 'castIron',
@@ -64,7 +64,7 @@ export const GRILL_SCENES: ScenesByDishId = {
       sprinkleItems([FLAKES.driedHerb, FLAKES.blackPepper], { count: 260 }),
     ],
   }),
-  'kyufteta-na-skara': serveOnPlate({
+  'kyufteta-na-skara': createPlateScene({
     table: 'smokedWood',
     cloth: ['greenChecks', 'topRight'],
     glaze: 'troyanCream',
@@ -87,7 +87,7 @@ export const GRILL_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.parsley, { count: 50, radius: 330 }),
     ],
   }),
-  'svinska-parzhola': serveOnPlate({
+  'svinska-parzhola': createPlateScene({
     table: 'sageWood',
     cloth: ['redChecks', 'bottomLeft'],
     glaze: 'white',
@@ -108,7 +108,7 @@ export const GRILL_SCENES: ScenesByDishId = {
       }),
     ],
   }),
-  'pileshki-shishcheta': serveOnBoard({
+  'pileshki-shishcheta': createBoardScene({
     table: 'pine',
     cloth: ['greenStripes', 'bottomRight'],
     board: 'slate',
@@ -120,7 +120,7 @@ export const GRILL_SCENES: ScenesByDishId = {
       sprinkleItems([FLAKES.driedHerb, FLAKES.blackPepper], { count: 320, margin: 60, scale: 1.2 }),
     ],
   }),
-  pleskavitsa: serveOnBoard({
+  pleskavitsa: createBoardScene({
     table: 'navyStone',
     cloth: ['redChecks', 'topRight'],
     board: 'round',
@@ -135,7 +135,7 @@ export const GRILL_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.chili, { count: 110, radius: 370, scale: 1.2 }),
     ],
   }),
-  'svinski-rebra': serveOnBoard({
+  'svinski-rebra': createBoardScene({
     table: 'tealWood',
     cloth: ['redStripes', 'topLeft'],
     board: 'maple',
@@ -158,7 +158,7 @@ export const GRILL_SCENES: ScenesByDishId = {
       }),
     ],
   }),
-  'ribay-stek': serveOnBoard({
+  'ribay-stek': createBoardScene({
     table: 'slate',
     cloth: ['charcoal', 'bottomLeft'],
     board: 'maple',
@@ -175,7 +175,7 @@ export const GRILL_SCENES: ScenesByDishId = {
       sprinkleItems([FLAKES.blackPepper, FLAKES.salt], { count: 190, radius: 380, aspect: 0.6 }),
     ],
   }),
-  'pateshko-magre': serveOnPlate({
+  'pateshko-magre': createPlateScene({
     table: 'plumStone',
     cloth: ['mustard', 'bottomLeft'],
     glaze: 'goldRim',
@@ -198,7 +198,7 @@ export const GRILL_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.blackPepper, { count: 110, radius: 320 }),
     ],
   }),
-  'bon-file-s-gabi': serveInDeepPlate({
+  'bon-file-s-gabi': createDeepPlateScene({
     table: 'whiteWood',
     cloth: ['sage', 'topRight'],
     glaze: 'charcoal',

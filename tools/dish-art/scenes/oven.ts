@@ -1,4 +1,4 @@
-import { serveInBakingDish, serveOnPlate } from '../layouts';
+import { createBakingDishScene, createPlateScene } from '../layouts';
 import { BAKES } from '../parts/bakes';
 import { MOZZARELLA, PARMESAN } from '../parts/cheese';
 import { DRIED_FRUIT, FRUIT } from '../parts/fruit';
@@ -25,7 +25,7 @@ const RATATOUILLE_SLICES = [AUBERGINE.baked, COURGETTE.baked, TOMATO.stewedSlice
 const SHINGLED_AUBERGINE = { slope: [-0.07, 0], scale: 1.55, elevation: -10 } as const;
 
 export const OVEN_SCENES: ScenesByDishId = {
-  musaka: serveOnPlate({
+  musaka: createPlateScene({
     table: 'whiteWood',
     cloth: ['greenChecks', 'bottomRight'],
     glaze: 'troyanGreen',
@@ -39,7 +39,7 @@ export const OVEN_SCENES: ScenesByDishId = {
       scatterItems(LEAVES.parsley, { count: 3, y: -115, radius: 36, scale: 1.3 }),
     ],
   }),
-  'pile-s-kartofi': serveInBakingDish({
+  'pile-s-kartofi': createBakingDishScene({
     table: 'blueWood',
     cloth: ['yellowChecks', 'topRight'],
     glaze: 'enamel',
@@ -62,7 +62,7 @@ export const OVEN_SCENES: ScenesByDishId = {
       placeItem(SPRIGS.thyme, { rotation: 10, scale: 1.2 }),
     ],
   }),
-  'pecheno-agneshko': serveInBakingDish({
+  'pecheno-agneshko': createBakingDishScene({
     table: 'sageWood',
     cloth: ['embroidered', 'bottomLeft'],
     glaze: 'seasonedSteel',
@@ -79,7 +79,7 @@ export const OVEN_SCENES: ScenesByDishId = {
       sprinkleItems([FLAKES.driedHerb, FLAKES.blackPepper], { count: 300, scale: 1.2 }),
     ],
   }),
-  'puyka-s-kesteni': serveOnPlate({
+  'puyka-s-kesteni': createPlateScene({
     table: 'greenStone',
     cloth: ['burgundy', 'bottomRight'],
     glaze: 'goldRim',
@@ -94,7 +94,7 @@ export const OVEN_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.driedHerb, { count: 160, radius: 280 }),
     ],
   }),
-  parmigiana: serveInBakingDish({
+  parmigiana: createBakingDishScene({
     table: 'marble',
     cloth: ['redChecks', 'bottomLeft'],
     glaze: 'teal',
@@ -120,7 +120,7 @@ export const OVEN_SCENES: ScenesByDishId = {
       placeItem(SPRIGS.basil, { scale: 1.3 }),
     ],
   }),
-  'pechen-karfiol': serveOnPlate({
+  'pechen-karfiol': createPlateScene({
     table: 'rose',
     cloth: ['sage', 'topLeft'],
     glaze: 'charcoal',
@@ -140,7 +140,7 @@ export const OVEN_SCENES: ScenesByDishId = {
       scatterItems(LEAVES.parsley, { count: 4, x: -150, y: 240, radius: 45, scale: 1.3 }),
     ],
   }),
-  ratatouille: serveInBakingDish({
+  ratatouille: createBakingDishScene({
     table: 'whiteWood',
     cloth: ['blueStripes', 'topRight'],
     glaze: 'mustard',

@@ -1,4 +1,4 @@
-import { serveInDeepPlate, serveInPan, serveOnPlate } from '../layouts';
+import { createDeepPlateScene, createPanScene, createPlateScene } from '../layouts';
 import { CHEESES, PARMESAN } from '../parts/cheese';
 import { EGGS } from '../parts/eggs';
 import { CITRUS } from '../parts/fruit';
@@ -25,7 +25,7 @@ import type { ScenesByDishId } from '../scene';
 const SPROUT_AREA = { x: 225, y: -215, radius: 60 };
 
 export const PASTA_SCENES: ScenesByDishId = {
-  'spaghetti-bolognese': serveInDeepPlate({
+  'spaghetti-bolognese': createDeepPlateScene({
     table: 'terracotta',
     cloth: ['greenStripes', 'topLeft'],
     glaze: 'oliveLaurel',
@@ -40,7 +40,7 @@ export const PASTA_SCENES: ScenesByDishId = {
       placeItem(SPRIGS.basil, { x: 20, y: -20 }),
     ],
   }),
-  'spaghetti-carbonara': serveInDeepPlate({
+  'spaghetti-carbonara': createDeepPlateScene({
     table: 'marble',
     cloth: ['mustard', 'bottomLeft'],
     glaze: 'charcoal',
@@ -55,7 +55,7 @@ export const PASTA_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.blackPepper, { count: 260, radius: 290, scale: 1.4 }),
     ],
   }),
-  lasagna: serveOnPlate({
+  lasagna: createPlateScene({
     table: 'walnut',
     cloth: ['redChecks', 'topLeft'],
     glaze: 'white',
@@ -67,7 +67,7 @@ export const PASTA_SCENES: ScenesByDishId = {
       sprinkleItems([FLAKES.driedHerb, PARMESAN.crumb], { count: 200, y: -110, radius: 230, aspect: 0.6 }),
     ],
   }),
-  'penne-arrabbiata': serveInDeepPlate({
+  'penne-arrabbiata': createDeepPlateScene({
     table: 'navyStone',
     cloth: ['blueStripes', 'topRight'],
     glaze: 'white',
@@ -83,7 +83,7 @@ export const PASTA_SCENES: ScenesByDishId = {
       scatterItems(LEAVES.parsley, { count: 3, radius: 40, scale: 1.2 }),
     ],
   }),
-  'pasta-s-pesto': serveInDeepPlate({
+  'pasta-s-pesto': createDeepPlateScene({
     table: 'pine',
     cloth: ['redStripes', 'bottomRight'],
     glaze: 'enamel',
@@ -99,7 +99,7 @@ export const PASTA_SCENES: ScenesByDishId = {
       placeItem(SPRIGS.basil, { scale: 1.2 }),
     ],
   }),
-  gnocchi: serveInDeepPlate({
+  gnocchi: createDeepPlateScene({
     table: 'smokedWood',
     cloth: ['sage', 'topRight'],
     glaze: 'teal',
@@ -113,7 +113,7 @@ export const PASTA_SCENES: ScenesByDishId = {
       sprinkleItems([FLAKES.blackPepper, FLAKES.blackPepper, WALNUT.crumb], { count: 150, radius: 300 }),
     ],
   }),
-  'linguine-s-morski-darove': serveInDeepPlate({
+  'linguine-s-morski-darove': createDeepPlateScene({
     table: 'blueWood',
     glaze: 'blueLaurel',
     topRight: 'garlic',
@@ -129,7 +129,7 @@ export const PASTA_SCENES: ScenesByDishId = {
       placeItem(LEAVES.parsley, { scale: 1.2 }),
     ],
   }),
-  gyoza: serveOnPlate({
+  gyoza: createPlateScene({
     table: 'pine',
     cloth: ['burgundy', 'topLeft'],
     glaze: 'charcoal',
@@ -141,7 +141,7 @@ export const PASTA_SCENES: ScenesByDishId = {
       scatterItems(SPRING_ONION.ring, { count: 26, radius: 350, innerRadius: 140 }),
     ],
   }),
-  'nudli-sas-zelenchutsi': serveInPan({
+  'nudli-sas-zelenchutsi': createPanScene({
     table: 'sageWood',
     glaze: 'castIron',
     handle: 'long',
@@ -161,7 +161,7 @@ export const PASTA_SCENES: ScenesByDishId = {
       scatterItems(SPRING_ONION.ring, { count: 26, radius: 170, isClustered: true }),
     ],
   }),
-  'pad-thai': serveOnPlate({
+  'pad-thai': createPlateScene({
     table: 'plumStone',
     glaze: 'celadon',
     topRight: 'lime',

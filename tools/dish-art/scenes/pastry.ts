@@ -1,4 +1,4 @@
-import { serveInPan, serveOnBoard, serveOnPlate } from '../layouts';
+import { createBoardScene, createPanScene, createPlateScene } from '../layouts';
 import { SIRENE } from '../parts/cheese';
 import { BREAD } from '../parts/dough/bread';
 import { PASTRY } from '../parts/dough/pastry';
@@ -11,7 +11,7 @@ import { placeItem, placeItems, scatterItems } from '../placement';
 import type { ScenesByDishId } from '../scene';
 
 export const PASTRY_SCENES: ScenesByDishId = {
-  banitsa: serveInPan({
+  banitsa: createPanScene({
     table: 'walnut',
     cloth: ['embroidered', 'bottomRight'],
     glaze: 'seasonedSteel',
@@ -23,7 +23,7 @@ export const PASTRY_SCENES: ScenesByDishId = {
       scatterItems(SIRENE.crumb, { count: 26, x: 175, y: 185, radius: 85, isClustered: true, scaleRange: [0.6, 2.4] }),
     ],
   }),
-  patatnik: serveInPan({
+  patatnik: createPanScene({
     table: 'pine',
     cloth: ['redChecks', 'bottomLeft'],
     glaze: 'castIron',
@@ -35,7 +35,7 @@ export const PASTRY_SCENES: ScenesByDishId = {
       placeItem(SPRIGS.mint, { x: -40, y: -70, scale: 1.15 }),
     ],
   }),
-  tikvenik: serveOnPlate({
+  tikvenik: createPlateScene({
     table: 'smokedWood',
     cloth: ['mustard', 'topRight'],
     glaze: 'troyanGreen',
@@ -54,14 +54,14 @@ export const PASTRY_SCENES: ScenesByDishId = {
       placeItems(WALNUT.half, {}, [-90, 270, 70], [95, -280, 110]),
     ],
   }),
-  'postna-pitka': serveOnBoard({
+  'postna-pitka': createBoardScene({
     table: 'greenStone',
     cloth: ['embroidered', 'bottomLeft'],
     board: 'round',
     topRight: 'honey',
     food: [placeItem(BREAD.pitka)],
   }),
-  kozunak: serveOnBoard({
+  kozunak: createBoardScene({
     table: 'sageWood',
     cloth: ['embroidered', 'topLeft'],
     board: 'maple',
@@ -71,7 +71,7 @@ export const PASTRY_SCENES: ScenesByDishId = {
       placeItems(BREAD.kozunakSlice, {}, [-160, 222, -6], [165, 225, 6]),
     ],
   }),
-  mekitsi: serveOnPlate({
+  mekitsi: createPlateScene({
     table: 'whiteWood',
     cloth: ['redStripes', 'topLeft'],
     glaze: 'cobalt',
@@ -96,7 +96,7 @@ export const PASTRY_SCENES: ScenesByDishId = {
       placeItem(SIDE_BOWLS.jam, { x: 235, y: 180, elevation: 6 }),
     ],
   }),
-  'quiche-lorraine': serveOnPlate({
+  'quiche-lorraine': createPlateScene({
     table: 'blueWood',
     cloth: ['yellowChecks', 'topRight'],
     glaze: 'white',

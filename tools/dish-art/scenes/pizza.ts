@@ -1,4 +1,4 @@
-import { serveOnBoard } from '../layouts';
+import { createBoardScene } from '../layouts';
 import { MOZZARELLA } from '../parts/cheese';
 import { LAHMADZHUN, PIZZA } from '../parts/dough/flatbreads';
 import { CITRUS } from '../parts/fruit';
@@ -12,7 +12,7 @@ import { arrangeRing, placeItem, placeItems, scatterItems, sprinkleItems } from 
 import type { ScenesByDishId } from '../scene';
 
 export const PIZZA_SCENES: ScenesByDishId = {
-  'pizza-margherita': serveOnBoard({
+  'pizza-margherita': createBoardScene({
     table: 'slate',
     board: 'peel',
     topLeft: 'cherryTomatoes',
@@ -28,7 +28,7 @@ export const PIZZA_SCENES: ScenesByDishId = {
       scatterItems(LEAVES.basil, { count: 9, radius: 265, scaleRange: [0.75, 1.15], tilt: 0.12 }),
     ],
   }),
-  'pizza-pepperoni': serveOnBoard({
+  'pizza-pepperoni': createBoardScene({
     table: 'whiteWood',
     cloth: ['redChecks', 'bottomLeft'],
     board: 'round',
@@ -45,7 +45,7 @@ export const PIZZA_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.driedHerb, { count: 220, radius: 330 }),
     ],
   }),
-  lahmadzhun: serveOnBoard({
+  lahmadzhun: createBoardScene({
     table: 'tealWood',
     board: 'round',
     topLeft: 'parsley',

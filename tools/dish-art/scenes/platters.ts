@@ -1,4 +1,4 @@
-import { serveOnBoard } from '../layouts';
+import { createBoardScene } from '../layouts';
 import { CHEESES, KASHKAVAL, PARMESAN } from '../parts/cheese';
 import { BREAD } from '../parts/dough/bread';
 import { FRUIT } from '../parts/fruit';
@@ -13,7 +13,7 @@ const LUKANKA_ROW = { count: 10, from: [-340, -5], to: [340, 0] } as const;
 const KASHKAVAL_ROW = { count: 4, from: [-320, 320], to: [-30, 320] } as const;
 
 export const PLATTER_SCENES: ScenesByDishId = {
-  lukanka: serveOnBoard({
+  lukanka: createBoardScene({
     table: 'walnut',
     cloth: ['embroidered', 'topRight'],
     board: 'maple',
@@ -39,7 +39,7 @@ export const PLATTER_SCENES: ScenesByDishId = {
       placeItems(GHERKIN.whole, {}, [160, 215, -62], [245, 220, -56], [335, 225, -66]),
     ],
   }),
-  'plato-sirena': serveOnBoard({
+  'plato-sirena': createBoardScene({
     table: 'oak',
     cloth: ['sage', 'bottomRight'],
     board: 'slate',

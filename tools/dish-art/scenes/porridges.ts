@@ -1,4 +1,4 @@
-import { serveInBakingDish, serveInBowl } from '../layouts';
+import { createBakingDishScene, createBowlScene } from '../layouts';
 import { SIRENE } from '../parts/cheese';
 import { DRIED_FRUIT, FRUIT } from '../parts/fruit';
 import {
@@ -23,7 +23,7 @@ const OSHAV_FRUIT = [DRIED_FRUIT.apple, DRIED_FRUIT.prune, DRIED_FRUIT.pear, DRI
 const STONE_FRUIT = [DRIED_FRUIT.prune, DRIED_FRUIT.apricot];
 
 export const PORRIDGE_SCENES: ScenesByDishId = {
-  kachamak: serveInBakingDish({
+  kachamak: createBakingDishScene({
     table: 'smokedWood',
     cloth: ['embroidered', 'bottomLeft'],
     glaze: 'troyanBrown',
@@ -39,7 +39,7 @@ export const PORRIDGE_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.chili, { count: 200, radius: 300, scale: 0.7 }),
     ],
   }),
-  'ovesena-kasha': serveInBowl({
+  'ovesena-kasha': createBowlScene({
     table: 'whiteWood',
     cloth: ['mustard', 'bottomRight'],
     glaze: 'teal',
@@ -56,7 +56,7 @@ export const PORRIDGE_SCENES: ScenesByDishId = {
     ],
   }),
   'mlyako-s-oriz': [
-    ...serveInBowl({
+    ...createBowlScene({
       table: 'rose',
       cloth: ['blueStripes', 'bottomLeft'],
       glaze: 'cobalt',
@@ -75,7 +75,7 @@ export const PORRIDGE_SCENES: ScenesByDishId = {
     }),
     arrangeRow(CINNAMON.stick, { count: 2, from: [365, -375], to: [410, -405], rotation: 45, scale: 0.9 }),
   ],
-  oshav: serveInBowl({
+  oshav: createBowlScene({
     table: 'greenStone',
     cloth: ['embroidered', 'topRight'],
     glaze: 'troyanCream',
@@ -96,7 +96,7 @@ export const PORRIDGE_SCENES: ScenesByDishId = {
       placeItem(CINNAMON.stick, { rotation: -42, scale: 1.15 }),
     ],
   }),
-  'kiselo-mlyako': serveInBowl({
+  'kiselo-mlyako': createBowlScene({
     table: 'blueWood',
     cloth: ['embroidered', 'topLeft'],
     glaze: 'dottedClay',

@@ -1,4 +1,10 @@
-import { serveInBakingDish, serveInDeepPlate, serveInPan, serveOnBoard, serveOnPlate } from '../layouts';
+import {
+  createBakingDishScene,
+  createBoardScene,
+  createDeepPlateScene,
+  createPanScene,
+  createPlateScene,
+} from '../layouts';
 import { BAKES } from '../parts/bakes';
 import { PARMESAN } from '../parts/cheese';
 import { CITRUS, FRUIT } from '../parts/fruit';
@@ -23,7 +29,7 @@ import { arrangeRing, arrangeRow, placeItem, scatterItems, sprinkleItems } from 
 import type { ScenesByDishId } from '../scene';
 
 export const RICE_SCENES: ScenesByDishId = {
-  sushi: serveOnBoard({
+  sushi: createBoardScene({
     table: 'greenStone',
     board: 'maple',
     rotation: -17,
@@ -39,7 +45,7 @@ export const RICE_SCENES: ScenesByDishId = {
       placeItem(SUSHI_GARNISHES.wasabi, { x: 325, y: 145, sink: 4 }),
     ],
   }),
-  'maki-s-avokado': serveOnBoard({
+  'maki-s-avokado': createBoardScene({
     table: 'marble',
     board: 'walnut',
     rotation: 14,
@@ -53,7 +59,7 @@ export const RICE_SCENES: ScenesByDishId = {
       arrangeRow(FRUIT.avocado, { count: 3, from: [280, 195], to: [370, 195], rotation: -80, sink: 4, scale: 1.1 }),
     ],
   }),
-  'drob-sarma': serveOnPlate({
+  'drob-sarma': createPlateScene({
     table: 'sageWood',
     cloth: ['embroidered', 'topLeft'],
     glaze: 'troyanCream',
@@ -68,7 +74,7 @@ export const RICE_SCENES: ScenesByDishId = {
       placeItem(SPRIGS.mint, { y: -130, scale: 1.15 }),
     ],
   }),
-  'pile-s-oriz': serveInBakingDish({
+  'pile-s-oriz': createBakingDishScene({
     table: 'walnut',
     cloth: ['blueChecks', 'bottomLeft'],
     glaze: 'red',
@@ -92,7 +98,7 @@ export const RICE_SCENES: ScenesByDishId = {
       sprinkleItems([FLAKES.blackPepper, FLAKES.chili], { count: 220 }),
     ],
   }),
-  'spanak-s-oriz': serveInBakingDish({
+  'spanak-s-oriz': createBakingDishScene({
     table: 'ochre',
     cloth: ['greenStripes', 'bottomRight'],
     glaze: 'enamel',
@@ -111,7 +117,7 @@ export const RICE_SCENES: ScenesByDishId = {
       arrangeRow(CITRUS.lemonWedge, { count: 2, from: [-45, -25], to: [45, 30], rotation: -40, scale: 1.35 }),
     ],
   }),
-  paella: serveInPan({
+  paella: createPanScene({
     table: 'terracotta',
     cloth: ['blueStripes', 'topLeft'],
     glaze: 'seasonedSteel',
@@ -128,7 +134,7 @@ export const RICE_SCENES: ScenesByDishId = {
       placeItem(SHELLFISH.shrimp, { y: -10, scale: 1.25 }),
     ],
   }),
-  'risotto-s-manatarki': serveInDeepPlate({
+  'risotto-s-manatarki': createDeepPlateScene({
     table: 'walnut',
     cloth: ['sage', 'topRight'],
     glaze: 'charcoal',

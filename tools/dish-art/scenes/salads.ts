@@ -1,4 +1,4 @@
-import { serveInBowl, serveInDeepPlate, serveOnPlate } from '../layouts';
+import { createBowlScene, createDeepPlateScene, createPlateScene } from '../layouts';
 import { KASHKAVAL, SIRENE } from '../parts/cheese';
 import { EGGS } from '../parts/eggs';
 import { FRUIT } from '../parts/fruit';
@@ -18,7 +18,7 @@ import type { ScenesByDishId } from '../scene';
 const SUMMER_VEGETABLES = [TOMATO.wedge, CUCUMBER.slice, TOMATO.wedge, RED_PEPPER.strip];
 
 export const SALAD_SCENES: ScenesByDishId = {
-  'shopska-salata': serveInDeepPlate({
+  'shopska-salata': createDeepPlateScene({
     table: 'pine',
     cloth: ['embroidered', 'bottomLeft'],
     glaze: 'troyanBrown',
@@ -37,7 +37,7 @@ export const SALAD_SCENES: ScenesByDishId = {
       placeItem(FRUIT.olive, { rotation: -30, scale: 1.15 }),
     ],
   }),
-  'ovcharska-salata': serveInDeepPlate({
+  'ovcharska-salata': createDeepPlateScene({
     table: 'oak',
     cloth: ['greenChecks', 'topRight'],
     glaze: 'troyanGreen',
@@ -57,7 +57,7 @@ export const SALAD_SCENES: ScenesByDishId = {
       arrangeRing(EGGS.boiledQuarter, { count: 6, radius: 290, rotation: -70, sink: 8, scale: 1.2 }),
     ],
   }),
-  'zelena-salata': serveInDeepPlate({
+  'zelena-salata': createDeepPlateScene({
     table: 'whiteWood',
     cloth: ['redChecks', 'bottomRight'],
     glaze: 'dottedClay',
@@ -76,7 +76,7 @@ export const SALAD_SCENES: ScenesByDishId = {
       scatterItems(SPRING_ONION.ring, { count: 36, radius: 310 }),
     ],
   }),
-  snezhanka: serveOnPlate({
+  snezhanka: createPlateScene({
     table: 'pine',
     cloth: ['greenStripes', 'topLeft'],
     glaze: 'troyanBlue',
@@ -88,7 +88,7 @@ export const SALAD_SCENES: ScenesByDishId = {
       arrangeRing(CUCUMBER.snezhanka, { count: 3, radius: 185, startAngle: -90, elevation: 0, scale: 1.12 }),
     ],
   }),
-  'kartofena-salata': serveInBowl({
+  'kartofena-salata': createBowlScene({
     table: 'sageWood',
     cloth: ['blueChecks', 'bottomLeft'],
     glaze: 'troyanBrown',
@@ -102,7 +102,7 @@ export const SALAD_SCENES: ScenesByDishId = {
       sprinkleItems([FLAKES.parsley, FLAKES.blackPepper], { count: 300, radius: 310, scale: 1.4 }),
     ],
   }),
-  'dinya-sas-sirene': serveOnPlate({
+  'dinya-sas-sirene': createPlateScene({
     table: 'whiteWood',
     cloth: ['greenChecks', 'topRight'],
     glaze: 'cobalt',

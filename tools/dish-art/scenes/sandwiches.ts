@@ -1,4 +1,4 @@
-import { serveOnBoard, serveOnPlate } from '../layouts';
+import { createBoardScene, createPlateScene } from '../layouts';
 import { SIRENE } from '../parts/cheese';
 import { BREAD } from '../parts/dough/bread';
 import { SANDWICHES } from '../parts/dough/sandwiches';
@@ -7,7 +7,7 @@ import { arrangeRow, placeItem, placeItems, scatterItems } from '../placement';
 import type { ScenesByDishId } from '../scene';
 
 export const SANDWICH_SCENES: ScenesByDishId = {
-  'parzheni-filii': serveOnPlate({
+  'parzheni-filii': createPlateScene({
     table: 'oak',
     cloth: ['blueChecks', 'bottomLeft'],
     glaze: 'celadon',
@@ -18,14 +18,14 @@ export const SANDWICH_SCENES: ScenesByDishId = {
       placeItems(SIRENE.slab, {}, [225, 215, -50], [255, 150, -25]),
     ],
   }),
-  printsesi: serveOnPlate({
+  printsesi: createPlateScene({
     table: 'tealWood',
     cloth: ['yellowChecks', 'topLeft'],
     glaze: 'tavern',
     bottomRight: 'savory',
     food: [placeItems(SANDWICHES.printsesa, { scale: 2.35, elevation: 4 }, [30, -175, 14], [-30, 140, 18])],
   }),
-  'avokado-tost': serveOnPlate({
+  'avokado-tost': createPlateScene({
     table: 'rose',
     cloth: ['sage', 'bottomLeft'],
     glaze: 'white',
@@ -33,7 +33,7 @@ export const SANDWICH_SCENES: ScenesByDishId = {
     bottomRight: 'lemon',
     food: [placeItems(SANDWICHES.avocado, { scale: 2.4 }, [-45, -170, -18], [45, 140, -14])],
   }),
-  bruschetta: serveOnBoard({
+  bruschetta: createBoardScene({
     table: 'marble',
     cloth: ['greenStripes', 'topRight'],
     board: 'walnut',
@@ -53,21 +53,21 @@ export const SANDWICH_SCENES: ScenesByDishId = {
       ),
     ],
   }),
-  burger: serveOnBoard({
+  burger: createBoardScene({
     table: 'navyStone',
     cloth: ['redChecks', 'bottomRight'],
     board: 'round',
     topLeft: 'tomato',
     food: [placeItem(SANDWICHES.burger, { y: -40, scale: 1.15 })],
   }),
-  'hot-dog': serveOnBoard({
+  'hot-dog': createBoardScene({
     table: 'ochre',
     cloth: ['redStripes', 'topLeft'],
     board: 'slate',
     rotation: -22,
     food: [placeItems(SANDWICHES.hotDog, { scale: 1.1 }, [-10, -158, 0], [10, 158, 1])],
   }),
-  lyutenitsa: serveOnBoard({
+  lyutenitsa: createBoardScene({
     table: 'blueWood',
     cloth: ['embroidered', 'bottomRight'],
     board: 'maple',

@@ -1,4 +1,4 @@
-import { serveInBakingDish, serveInPot, serveOnPlate } from '../layouts';
+import { createBakingDishScene, createPlateScene, createPotScene } from '../layouts';
 import { CITRUS, DRIED_FRUIT, FRUIT } from '../parts/fruit';
 import { defineOilPool, fillVessel } from '../parts/generic/coatings';
 import { defineBroth } from '../parts/generic/surfaces';
@@ -23,7 +23,7 @@ const LEMON_ARC = { radius: 300, startAngle: 35, sweep: 60 };
 const SHINGLED = { slope: [0, 0.15] } as const;
 
 export const SEAFOOD_SCENES: ScenesByDishId = {
-  pastarva: serveOnPlate({
+  pastarva: createPlateScene({
     table: 'tealWood',
     glaze: 'blueLaurel',
     shape: 'oval',
@@ -46,7 +46,7 @@ export const SEAFOOD_SCENES: ScenesByDishId = {
       placeItem(SPRIGS.dill, { x: -90, y: 110, rotation: 190, scale: 1.1 }),
     ],
   }),
-  'palnen-sharan': serveInBakingDish({
+  'palnen-sharan': createBakingDishScene({
     table: 'navyStone',
     cloth: ['embroidered', 'topRight'],
     glaze: 'copper',
@@ -64,7 +64,7 @@ export const SEAFOOD_SCENES: ScenesByDishId = {
       arrangeRow(CITRUS.lemonSlice, { count: 3, from: [-105, 5], to: [135, -30], sink: 6 }),
     ],
   }),
-  tsatsa: serveOnPlate({
+  tsatsa: createPlateScene({
     table: 'whiteWood',
     cloth: ['blueChecks', 'bottomLeft'],
     glaze: 'cobalt',
@@ -83,7 +83,7 @@ export const SEAFOOD_SCENES: ScenesByDishId = {
       arrangeRing(CITRUS.lemonWedge, { count: 2, ...LEMON_ARC, rotation: -50, scale: 1.35, sink: 6 }),
     ],
   }),
-  'skumriya-plakiya': serveInBakingDish({
+  'skumriya-plakiya': createBakingDishScene({
     table: 'oak',
     cloth: ['blueStripes', 'topRight'],
     glaze: 'enamel',
@@ -107,7 +107,7 @@ export const SEAFOOD_SCENES: ScenesByDishId = {
       sprinkleItems([FLAKES.blackPepper, DROPS.paprikaOil], { count: 150 }),
     ],
   }),
-  tsipura: serveOnPlate({
+  tsipura: createPlateScene({
     table: 'blueWood',
     glaze: 'blueMeander',
     shape: 'oval',
@@ -130,7 +130,7 @@ export const SEAFOOD_SCENES: ScenesByDishId = {
       sprinkleItems([FLAKES.blackPepper, FLAKES.driedHerb], { count: 160, margin: 70 }),
     ],
   }),
-  'syomga-s-asperzhi': serveOnPlate({
+  'syomga-s-asperzhi': createPlateScene({
     table: 'slate',
     cloth: ['sage', 'bottomLeft'],
     glaze: 'white',
@@ -152,7 +152,7 @@ export const SEAFOOD_SCENES: ScenesByDishId = {
       sprinkleItems([FLAKES.blackPepper, FLAKES.salt], { count: 170, radius: 300, aspect: 0.5, scale: 1.2 }),
     ],
   }),
-  'midi-s-vino': serveInPot({
+  'midi-s-vino': createPotScene({
     table: 'tealWood',
     cloth: ['blueStripes', 'topLeft'],
     glaze: 'red',
@@ -167,7 +167,7 @@ export const SEAFOOD_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.parsley, { count: 150, scale: 1.5 }),
     ],
   }),
-  'parzheni-kalmari': serveOnPlate({
+  'parzheni-kalmari': createPlateScene({
     table: 'marble',
     cloth: ['blueStripes', 'bottomRight'],
     glaze: 'teal',
@@ -187,7 +187,7 @@ export const SEAFOOD_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.blackPepper, { count: 90, radius: 300 }),
     ],
   }),
-  'skaridi-s-chesan': serveInPot({
+  'skaridi-s-chesan': createPotScene({
     table: 'navyStone',
     cloth: ['yellowChecks', 'bottomRight'],
     glaze: 'clay',

@@ -1,4 +1,4 @@
-import { serveInBowl } from '../layouts';
+import { createBowlScene } from '../layouts';
 import { CITRUS } from '../parts/fruit';
 import { defineDrizzle, drapeSauce, fillVessel } from '../parts/generic/coatings';
 import { addSauceCoat } from '../parts/generic/modifiers';
@@ -25,7 +25,7 @@ import type { ScenesByDishId } from '../scene';
 const SOUP_VEGETABLES = [POTATO.dice, CARROT.dice, RED_PEPPER.dice, TOMATO.dice];
 
 export const SOUP_SCENES: ScenesByDishId = {
-  tarator: serveInBowl({
+  tarator: createBowlScene({
     table: 'tealWood',
     cloth: ['blueStripes', 'bottomRight'],
     glaze: 'troyanBlue',
@@ -45,7 +45,7 @@ export const SOUP_SCENES: ScenesByDishId = {
       placeItem(WALNUT.half, { x: 58, y: 42, rotation: -35, sink: 3 }),
     ],
   }),
-  'bob-chorba': serveInBowl({
+  'bob-chorba': createBowlScene({
     table: 'smokedWood',
     cloth: ['redStripes', 'bottomLeft'],
     glaze: 'troyanBrown',
@@ -63,7 +63,7 @@ export const SOUP_SCENES: ScenesByDishId = {
     ],
   }),
   'shkembe-chorba': [
-    ...serveInBowl({
+    ...createBowlScene({
       table: 'oak',
       cloth: ['redChecks', 'topLeft'],
       glaze: 'dottedClay',
@@ -84,7 +84,7 @@ export const SOUP_SCENES: ScenesByDishId = {
     }),
     placeItem(SIDE_BOWLS.garlicVinegar, { x: 395, y: -395 }),
   ],
-  'pileshka-supa': serveInBowl({
+  'pileshka-supa': createBowlScene({
     table: 'blueWood',
     cloth: ['yellowChecks', 'bottomRight'],
     glaze: 'blueLaurel',
@@ -100,7 +100,7 @@ export const SOUP_SCENES: ScenesByDishId = {
       arrangeRing(LEAVES.parsley, { count: 2, radius: 30, scale: 1.2 }),
     ],
   }),
-  'supa-topcheta': serveInBowl({
+  'supa-topcheta': createBowlScene({
     table: 'whiteWood',
     cloth: ['embroidered', 'topRight'],
     glaze: 'troyanGreen',
@@ -116,7 +116,7 @@ export const SOUP_SCENES: ScenesByDishId = {
       sprinkleItems([FLAKES.parsley, FLAKES.driedHerb], { count: 260, scale: 1.3 }),
     ],
   }),
-  'leshta-chorba': serveInBowl({
+  'leshta-chorba': createBowlScene({
     table: 'sageWood',
     cloth: ['greenStripes', 'bottomLeft'],
     glaze: 'troyanCream',
@@ -132,7 +132,7 @@ export const SOUP_SCENES: ScenesByDishId = {
       arrangeRing(SPRIGS.thyme, { count: 2, radius: 18, rotation: 60, sweep: 70, scale: 1.15 }),
     ],
   }),
-  'ribena-chorba': serveInBowl({
+  'ribena-chorba': createBowlScene({
     table: 'whiteWood',
     cloth: ['blueStripes', 'topLeft'],
     glaze: 'cobalt',
@@ -156,7 +156,7 @@ export const SOUP_SCENES: ScenesByDishId = {
       scatterItems(LEAVES.parsley, { count: 4, radius: 280, innerRadius: 80 }),
     ],
   }),
-  'kurban-chorba': serveInBowl({
+  'kurban-chorba': createBowlScene({
     table: 'smokedWood',
     cloth: ['embroidered', 'topLeft'],
     glaze: 'troyanGreen',

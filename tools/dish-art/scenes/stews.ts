@@ -1,4 +1,10 @@
-import { serveInBakingDish, serveInBowl, serveInDeepPlate, serveInPan, serveInPot } from '../layouts';
+import {
+  createBakingDishScene,
+  createBowlScene,
+  createDeepPlateScene,
+  createPanScene,
+  createPotScene,
+} from '../layouts';
 import { drapeSauce, fillVessel } from '../parts/generic/coatings';
 import { addSauceCoat } from '../parts/generic/modifiers';
 import { defineBroth, defineSauce } from '../parts/generic/surfaces';
@@ -23,7 +29,7 @@ import { arrangeRing, arrangeRow, placeItem, scatterItems, sprinkleItems } from 
 import type { ScenesByDishId } from '../scene';
 
 export const STEW_SCENES: ScenesByDishId = {
-  kavarma: serveInPot({
+  kavarma: createPotScene({
     table: 'sageWood',
     cloth: ['embroidered', 'topLeft'],
     glaze: 'dottedClay',
@@ -39,7 +45,7 @@ export const STEW_SCENES: ScenesByDishId = {
       placeItem(CHILI.green, { rotation: -30, scale: 1.15, sink: 4 }),
     ],
   }),
-  'kyufteta-s-byal-sos': serveInDeepPlate({
+  'kyufteta-s-byal-sos': createDeepPlateScene({
     table: 'oak',
     cloth: ['blueChecks', 'bottomLeft'],
     glaze: 'troyanBlue',
@@ -54,7 +60,7 @@ export const STEW_SCENES: ScenesByDishId = {
       placeItem(LEAVES.parsley, { rotation: -40, scale: 1.3 }),
     ],
   }),
-  'kyufteta-po-chirpanski': serveInDeepPlate({
+  'kyufteta-po-chirpanski': createDeepPlateScene({
     table: 'tealWood',
     cloth: ['redStripes', 'topRight'],
     glaze: 'tavern',
@@ -75,7 +81,7 @@ export const STEW_SCENES: ScenesByDishId = {
       placeItem(LEAVES.parsley, { scale: 1.2 }),
     ],
   }),
-  'svinsko-s-kiselo-zele': serveInBakingDish({
+  'svinsko-s-kiselo-zele': createBakingDishScene({
     table: 'whiteWood',
     cloth: ['embroidered', 'bottomRight'],
     glaze: 'troyanBrown',
@@ -94,7 +100,7 @@ export const STEW_SCENES: ScenesByDishId = {
       placeItem(CHILI.dried, { rotation: -15, sink: 4 }),
     ],
   }),
-  kapama: serveInBakingDish({
+  kapama: createBakingDishScene({
     table: 'smokedWood',
     cloth: ['embroidered', 'topRight'],
     glaze: 'dottedClay',
@@ -115,7 +121,7 @@ export const STEW_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.blackPepper, { count: 120, scale: 1.4 }),
     ],
   }),
-  chomlek: serveInPot({
+  chomlek: createPotScene({
     table: 'pine',
     cloth: ['redChecks', 'bottomRight'],
     glaze: 'troyanBrown',
@@ -133,7 +139,7 @@ export const STEW_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.blackPepper, { count: 110, scale: 1.2 }),
     ],
   }),
-  'pile-s-grah': serveInDeepPlate({
+  'pile-s-grah': createDeepPlateScene({
     table: 'terracotta',
     cloth: ['greenChecks', 'topLeft'],
     glaze: 'enamel',
@@ -149,7 +155,7 @@ export const STEW_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.dill, { count: 170, radius: 300, scale: 1.3 }),
     ],
   }),
-  'posten-gyuvech': serveInBakingDish({
+  'posten-gyuvech': createBakingDishScene({
     table: 'sageWood',
     cloth: ['redStripes', 'bottomLeft'],
     glaze: 'clay',
@@ -172,7 +178,7 @@ export const STEW_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.parsley, { count: 150, scale: 1.4 }),
     ],
   }),
-  'zelen-fasul': serveInDeepPlate({
+  'zelen-fasul': createDeepPlateScene({
     table: 'walnut',
     cloth: ['yellowChecks', 'bottomRight'],
     glaze: 'troyanCream',
@@ -187,7 +193,7 @@ export const STEW_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.dill, { count: 200, radius: 310, scale: 1.3 }),
     ],
   }),
-  'chili-con-carne': serveInBowl({
+  'chili-con-carne': createBowlScene({
     table: 'tealWood',
     cloth: ['burgundy', 'bottomLeft'],
     glaze: 'mustard',
@@ -208,7 +214,7 @@ export const STEW_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.parsley, { count: 50, scale: 1.4 }),
     ],
   }),
-  'teleshko-po-burgundski': serveInPot({
+  'teleshko-po-burgundski': createPotScene({
     table: 'marble',
     cloth: ['blueStripes', 'topLeft'],
     glaze: 'red',
@@ -230,7 +236,7 @@ export const STEW_SCENES: ScenesByDishId = {
       arrangeRing(SPRIGS.thyme, { count: 2, radius: 20, rotation: -50, sweep: 60, scale: 1.35 }),
     ],
   }),
-  gulash: serveInPan({
+  gulash: createPanScene({
     table: 'oak',
     cloth: ['greenStripes', 'topLeft'],
     glaze: 'castIron',

@@ -1,4 +1,4 @@
-import { serveInBakingDish, serveInPot, serveOnPlate } from '../layouts';
+import { createBakingDishScene, createPlateScene, createPotScene } from '../layouts';
 import { CITRUS } from '../parts/fruit';
 import { defineDrizzle, defineOilPool, fillVessel } from '../parts/generic/coatings';
 import { defineSauce } from '../parts/generic/surfaces';
@@ -17,7 +17,7 @@ const PEPPER_ROW = { scale: 1.1, elevation: -16 };
 const DRIED_ROW = { scale: 1.32, elevation: -4 };
 
 export const VEGETABLE_SCENES: ScenesByDishId = {
-  'pecheni-chushki': serveOnPlate({
+  'pecheni-chushki': createPlateScene({
     table: 'blueWood',
     cloth: ['embroidered', 'topLeft'],
     glaze: 'oliveLaurel',
@@ -42,7 +42,7 @@ export const VEGETABLE_SCENES: ScenesByDishId = {
       scatterItems(LEAVES.parsley, { count: 3, y: 285, radius: 45, scale: 1.4 }),
     ],
   }),
-  'palneni-chushki': serveInBakingDish({
+  'palneni-chushki': createBakingDishScene({
     table: 'tealWood',
     cloth: ['greenStripes', 'bottomLeft'],
     glaze: 'white',
@@ -57,7 +57,7 @@ export const VEGETABLE_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.driedHerb, { count: 220, scale: 1.2 }),
     ],
   }),
-  'zelevi-sarmi': serveInPot({
+  'zelevi-sarmi': createPotScene({
     table: 'smokedWood',
     cloth: ['embroidered', 'bottomRight'],
     glaze: 'troyanGreen',
@@ -79,7 +79,7 @@ export const VEGETABLE_SCENES: ScenesByDishId = {
       sprinkleItems([FLAKES.chili, FLAKES.driedHerb], { count: 130, scale: 1.2 }),
     ],
   }),
-  'postni-sarmi': serveOnPlate({
+  'postni-sarmi': createPlateScene({
     table: 'terracotta',
     cloth: ['greenStripes', 'topLeft'],
     glaze: 'troyanCream',
@@ -93,7 +93,7 @@ export const VEGETABLE_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.dill, { count: 60, radius: 360 }),
     ],
   }),
-  'chushki-s-bob': serveInBakingDish({
+  'chushki-s-bob': createBakingDishScene({
     table: 'pine',
     cloth: ['embroidered', 'topRight'],
     glaze: 'dottedClay',
@@ -109,7 +109,7 @@ export const VEGETABLE_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.driedHerb, { count: 200, scale: 1.2 }),
     ],
   }),
-  'imam-bayalda': serveOnPlate({
+  'imam-bayalda': createPlateScene({
     table: 'ochre',
     cloth: ['blueStripes', 'bottomLeft'],
     glaze: 'blueLaurel',

@@ -1,4 +1,4 @@
-import { serveInBowl, serveInDeepPlate, serveOnPlate } from '../layouts';
+import { createBowlScene, createDeepPlateScene, createPlateScene } from '../layouts';
 import { CHEESES, MOZZARELLA, PARMESAN } from '../parts/cheese';
 import { BREAD } from '../parts/dough/bread';
 import { FLATBREAD } from '../parts/dough/flatbreads';
@@ -28,7 +28,7 @@ const FLATBREAD_ARC = { radius: 215, startAngle: -5, sweep: 120 };
 const GREEN_BEAN_AREA = { x: -205, y: -130, radius: 115, rotation: -55, rotationRange: 18 };
 
 export const WORLD_SALAD_SCENES: ScenesByDishId = {
-  'gratska-salata': serveInDeepPlate({
+  'gratska-salata': createDeepPlateScene({
     table: 'blueWood',
     cloth: ['blueStripes', 'bottomRight'],
     glaze: 'blueMeander',
@@ -49,7 +49,7 @@ export const WORLD_SALAD_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.driedHerb, { count: 240, radius: 210, isClustered: true, scale: 1.4 }),
     ],
   }),
-  'salata-tsezar': serveInDeepPlate({
+  'salata-tsezar': createDeepPlateScene({
     table: 'slate',
     cloth: ['greenStripes', 'bottomLeft'],
     glaze: 'white',
@@ -69,7 +69,7 @@ export const WORLD_SALAD_SCENES: ScenesByDishId = {
       sprinkleItems([PARMESAN.crumb, FLAKES.blackPepper], { count: 180, radius: 290 }),
     ],
   }),
-  caprese: serveOnPlate({
+  caprese: createPlateScene({
     table: 'marble',
     cloth: ['redChecks', 'topRight'],
     glaze: 'charcoal',
@@ -89,7 +89,7 @@ export const WORLD_SALAD_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.blackPepper, { count: 180, radius: 340, innerRadius: 160 }),
     ],
   }),
-  'salata-s-kinoa': serveInBowl({
+  'salata-s-kinoa': createBowlScene({
     table: 'whiteWood',
     cloth: ['sage', 'topLeft'],
     glaze: 'red',
@@ -108,7 +108,7 @@ export const WORLD_SALAD_SCENES: ScenesByDishId = {
       arrangeRing(FRUIT.avocado, { count: 6, ...AVOCADO_ARC, sink: 10, scale: 1.5 }),
     ],
   }),
-  tabule: serveInDeepPlate({
+  tabule: createDeepPlateScene({
     table: 'terracotta',
     cloth: ['blueStripes', 'topRight'],
     glaze: 'blueLaurel',
@@ -122,7 +122,7 @@ export const WORLD_SALAD_SCENES: ScenesByDishId = {
       placeItem(SPRIGS.mint, { scale: 1.25 }),
     ],
   }),
-  'salata-nisoaz': serveOnPlate({
+  'salata-nisoaz': createPlateScene({
     table: 'tealWood',
     cloth: ['yellowChecks', 'bottomLeft'],
     glaze: 'oliveLaurel',
@@ -138,7 +138,7 @@ export const WORLD_SALAD_SCENES: ScenesByDishId = {
       sprinkleItems([FLAKES.blackPepper, FLAKES.blackPepper, DROPS.oil], { count: 170, radius: 350 }),
     ],
   }),
-  'salata-s-tsveklo': serveOnPlate({
+  'salata-s-tsveklo': createPlateScene({
     table: 'plumStone',
     cloth: ['sage', 'bottomRight'],
     glaze: 'goldRim',
@@ -152,7 +152,7 @@ export const WORLD_SALAD_SCENES: ScenesByDishId = {
       sprinkleItems(DROPS.balsamic, { count: 26, radius: 385, innerRadius: 330 }),
     ],
   }),
-  humus: serveInDeepPlate({
+  humus: createDeepPlateScene({
     table: 'navyStone',
     cloth: ['redStripes', 'topLeft'],
     glaze: 'teal',

@@ -1,4 +1,4 @@
-import { serveInBowl, serveInPot } from '../layouts';
+import { createBowlScene, createPotScene } from '../layouts';
 import { GRATIN } from '../parts/cheese';
 import { BREAD } from '../parts/dough/bread';
 import { EGGS } from '../parts/eggs';
@@ -32,7 +32,7 @@ const LEMONGRASS_ARC = { radius: 265, startAngle: -50, sweep: 22 };
 const GAZPACHO_GARNISH = [CUCUMBER.dice, RED_PEPPER.dice, CUCUMBER.dice, RED_ONION.dice];
 
 export const WORLD_SOUP_SCENES: ScenesByDishId = {
-  ramen: serveInBowl({
+  ramen: createBowlScene({
     table: 'navyStone',
     glaze: 'redMeander',
     bottomRight: 'chopsticks',
@@ -51,7 +51,7 @@ export const WORLD_SOUP_SCENES: ScenesByDishId = {
       sprinkleItems([FLAKES.chili, FLAKES.blackPepper], { count: 80, x: 110, y: 70, radius: 170 }),
     ],
   }),
-  'krem-supa-ot-tikva': serveInBowl({
+  'krem-supa-ot-tikva': createBowlScene({
     table: 'walnut',
     cloth: ['sage', 'bottomLeft'],
     glaze: 'teal',
@@ -65,7 +65,7 @@ export const WORLD_SOUP_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.blackPepper, { count: 90, radius: 260 }),
     ],
   }),
-  'gabena-krem-supa': serveInBowl({
+  'gabena-krem-supa': createBowlScene({
     table: 'sageWood',
     cloth: ['mustard', 'topRight'],
     glaze: 'charcoal',
@@ -81,7 +81,7 @@ export const WORLD_SOUP_SCENES: ScenesByDishId = {
       sprinkleItems([FLAKES.blackPepper, FLAKES.driedHerb], { count: 120 }),
     ],
   }),
-  'luchena-supa': serveInPot({
+  'luchena-supa': createPotScene({
     table: 'slate',
     cloth: ['redStripes', 'bottomRight'],
     glaze: 'white',
@@ -96,7 +96,7 @@ export const WORLD_SOUP_SCENES: ScenesByDishId = {
       placeItem(SPRIGS.thyme, { rotation: 20, scale: 1.3 }),
     ],
   }),
-  gazpacho: serveInBowl({
+  gazpacho: createBowlScene({
     table: 'ochre',
     cloth: ['blueChecks', 'topLeft'],
     glaze: 'blueLaurel',
@@ -110,7 +110,7 @@ export const WORLD_SOUP_SCENES: ScenesByDishId = {
       scatterItems(GAZPACHO_GARNISH, { count: 90, radius: 145, isClustered: true, sink: 8, scale: 1.5 }),
     ],
   }),
-  'tom-yum': serveInBowl({
+  'tom-yum': createBowlScene({
     table: 'greenStone',
     glaze: 'celadon',
     topLeft: 'lime',
@@ -134,7 +134,7 @@ export const WORLD_SOUP_SCENES: ScenesByDishId = {
       placeItem(CITRUS.limeWedge, { x: -285, y: 10, rotation: 90, scale: 1.1 }),
     ],
   }),
-  borsht: serveInBowl({
+  borsht: createBowlScene({
     table: 'smokedWood',
     cloth: ['embroidered', 'topLeft'],
     glaze: 'goldRim',

@@ -1,4 +1,4 @@
-import { serveOnBoard, serveOnPlate } from '../layouts';
+import { createBoardScene, createPlateScene } from '../layouts';
 import { FLATBREAD } from '../parts/dough/flatbreads';
 import { WRAPS } from '../parts/dough/wraps';
 import { CITRUS } from '../parts/fruit';
@@ -15,7 +15,7 @@ import { arrangeRing, arrangeRow, heapItems, placeItem, placeItems, scatterItems
 import type { ScenesByDishId } from '../scene';
 
 export const WRAP_SCENES: ScenesByDishId = {
-  'proletni-rultsa': serveOnPlate({
+  'proletni-rultsa': createPlateScene({
     table: 'whiteWood',
     glaze: 'charcoal',
     rotation: -25,
@@ -34,7 +34,7 @@ export const WRAP_SCENES: ScenesByDishId = {
       placeItem(CITRUS.limeWedge, { x: 260, y: 140, rotation: -20 }),
     ],
   }),
-  dyuner: serveOnBoard({
+  dyuner: createBoardScene({
     table: 'terracotta',
     board: 'slate',
     rotation: 8,
@@ -54,7 +54,7 @@ export const WRAP_SCENES: ScenesByDishId = {
       placeItems(WRAPS.dyuner, { scale: 1.12 }, [-205, 5, -8], [135, -5, 4]),
     ],
   }),
-  gyros: serveOnPlate({
+  gyros: createPlateScene({
     table: 'tealWood',
     glaze: 'blueMeander',
     topRight: 'lemon',
@@ -78,7 +78,7 @@ export const WRAP_SCENES: ScenesByDishId = {
       sprinkleItems(FLAKES.driedHerb, { count: 170, radius: 310 }),
     ],
   }),
-  tacos: serveOnPlate({
+  tacos: createPlateScene({
     table: 'terracotta',
     cloth: ['greenStripes', 'bottomLeft'],
     glaze: 'teal',
@@ -90,7 +90,7 @@ export const WRAP_SCENES: ScenesByDishId = {
       placeItems(CITRUS.limeWedge, { scale: 1.1 }, [-295, 175, 60], [290, -170, -120]),
     ],
   }),
-  burrito: serveOnPlate({
+  burrito: createPlateScene({
     table: 'pine',
     cloth: ['greenChecks', 'topLeft'],
     glaze: 'red',
@@ -98,7 +98,7 @@ export const WRAP_SCENES: ScenesByDishId = {
     bottomRight: 'tomato',
     food: [placeItems(WRAPS.burrito, { elevation: 6, scale: 1.08 }, [-158, -10, -5], [158, 20, 5])],
   }),
-  quesadilla: serveOnPlate({
+  quesadilla: createPlateScene({
     table: 'ochre',
     glaze: 'cobalt',
     food: [

@@ -1,9 +1,9 @@
 import { ORIGIN } from '../math/geometry';
 import { sampleNoise } from '../math/noise';
 import type { PartFactory } from '../scene';
-import { drawRectangle, fadeMarkup, mirrorMarkup, repeatAround, repeatMarkup, transformMarkup } from '../svg';
+import { drawRectangle, fadeMarkup, mirrorMarkup, repeatMarkup, repeatMarkupRadially, transformMarkup } from '../svg';
 
-const SIDE = 640;
+const CLOTH_SIZE = 640;
 const LINEN_COLOR = '#efe7d8';
 // One character for each stitch: r is red, k is black and g is gold.
 const EMBROIDERY_ROWS = [
@@ -30,26 +30,26 @@ function drawEmbroidery(): string {
     }),
   ).join('');
   const lines = [-298, -206].map((y) => drawRectangle([0, y], [-2 * y, 5], RED_THREAD_COLOR)).join('');
-  return repeatAround(4, lines + repeatMarkup(7, (index) => transformMarkup(motif, [index * 72 - 252, -252])));
+  return repeatMarkupRadially(4, lines + repeatMarkup(7, (index) => transformMarkup(motif, [index * 72 - 252, -252])));
 }
 
 function drawChecks(color: string): string {
   const bands = fadeMarkup(
     0.6,
-    repeatMarkup(9, (index) => drawRectangle([0, index * 72 - 288], [SIDE, 36], color)),
+    repeatMarkup(9, (index) => drawRectangle([0, index * 72 - 288], [CLOTH_SIZE, 36], color)),
   );
   return bands + transformMarkup(bands, ORIGIN, 90);
 }
 
 function drawStripes(color: string): string {
-  const drawStripe = (y: number, width: number): string => drawRectangle([0, y], [SIDE, width], color);
+  const drawStripe = (y: number, width: number): string => drawRectangle([0, y], [CLOTH_SIZE, width], color);
   return fadeMarkup(0.85, mirrorMarkup(drawStripe(220, 5) + drawStripe(245, 22) + drawStripe(270, 5)));
 }
 
 function defineCloth(pattern: string, color = LINEN_COLOR): PartFactory {
   return () => ({
-    size: [SIDE, SIDE],
-    markup: drawRectangle(ORIGIN, [SIDE, SIDE], color, 6) + pattern,
+    size: [CLOTH_SIZE, CLOTH_SIZE],
+    markup: drawRectangle(ORIGIN, [CLOTH_SIZE, CLOTH_SIZE], color, 6) + pattern,
     material: { thickness: 3, bevel: 4, gloss: 0, translucency: 0.15, warp: [7, 170], bumps: [[0.2, 3]] },
     getHeight: (x, y) => 7 + 7 * sampleNoise(x / 75 + y / 160, y / 260),
     isLowResolution: true,

@@ -1,7 +1,7 @@
 // Colors and rim patterns of vessels.
 import { mapRange } from '../math/geometry';
 import { sampleNoise } from '../math/noise';
-import { getPerimeter, insetOutline, locateOnOutline, type Outline } from '../math/outline';
+import { getOutlinePosition, getPerimeter, insetOutline, type Outline } from '../math/outline';
 import {
   buildPolyline,
   buildRoundedRectangle,
@@ -41,7 +41,7 @@ function defineBorder(motif: string, spacing: number): RimPattern {
     const scale = Math.min(1, rimWidth / MOTIF_RIM_WIDTH);
     const centerline = insetOutline(outline, 42 * scale);
     return repeatMarkup(Math.round(getPerimeter(centerline) / spacing / scale), (_, ratio) => {
-      const { point, radians } = locateOnOutline(centerline, ratio, 0);
+      const { point, radians } = getOutlinePosition(centerline, ratio, 0);
       return transformMarkup(motif, point, (radians * 180) / Math.PI + 90, scale);
     });
   };
@@ -55,14 +55,18 @@ function defineTroyanPattern(accentColor: string, darkColor: string): RimPattern
     const scallopCount = Math.round(getPerimeter(outline) / 92 / scale);
     const buildBand = (inset: number): string => {
       const points = mapRange(scallopCount * 24, (_, ratio) => {
-        const pull = (1 - Math.abs(Math.sin(ratio * Math.PI * scallopCount))) ** 1.6;
-        return locateOnOutline(outline, ratio, (inset + pull * (27 + 4 * sampleNoise(ratio * 23, 0.5))) * scale).point;
+        const displacement = (1 - Math.abs(Math.sin(ratio * Math.PI * scallopCount))) ** 1.6;
+        return getOutlinePosition(
+          outline,
+          ratio,
+          (inset + displacement * (27 + 4 * sampleNoise(ratio * 23, 0.5))) * scale,
+        ).point;
       });
       return `${buildPolyline(points)}Z`;
     };
     const bands = bandColors.map((color, index) => strokePath(buildBand(28 + index * 6.6), color, 5.6 * scale));
     const dots = repeatMarkup(scallopCount, (index) => {
-      const { point } = locateOnOutline(outline, (index + 0.5) / scallopCount, 79 * scale);
+      const { point } = getOutlinePosition(outline, (index + 0.5) / scallopCount, 79 * scale);
       return drawCircle(point, 7 * scale, SLIP_COLOR) + drawCircle(point, 3.5 * scale, accentColor);
     });
     return drawLine(outline, 17 * scale, SLIP_COLOR, 4 * scale) + bands.join('') + dots;

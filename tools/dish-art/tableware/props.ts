@@ -17,7 +17,7 @@ import type { Assembly, Item, Layer, Material, Part, PartFactory } from '../scen
 import * as svg from '../svg';
 import { defineSideBowl } from './vessels';
 
-const STEEL: Material = {
+const STEEL_MATERIAL: Material = {
   thickness: 6,
   bevel: 8,
   gloss: 1.2,
@@ -50,7 +50,7 @@ function createFork(): Part {
         'M-100 -34Q-50 -36 -30 -16Q-18 -8 10 -8L310 -19Q338 0 310 19L10 8Q-18 8 -30 16Q-50 36 -100 34Z',
         '#d5d9de',
       ),
-    material: STEEL,
+    material: STEEL_MATERIAL,
     getHeight: (x) => 4 + 10 * getSmoothstep(-90, 10, x),
   };
 }
@@ -73,7 +73,7 @@ const scaleItem = (item: Item, scale: number): Assembly => groupLayers(placeItem
 const defineUtensil = (item: Item): Assembly => groupLayers(placeItem(item, { x: 15, y: 42, rotation: 7, scale: 0.9 }));
 const definePair = (item: Item, scale = 1): Assembly =>
   groupLayers(placeItems(item, { scale }, [-55, 0, 25], [55, -5, -50]));
-const defineTrio = (item: Item, scale = 1): Assembly =>
+const defineTriple = (item: Item, scale = 1): Assembly =>
   groupLayers(arrangeRing(item, { count: 3, radius: 60, startAngle: 30, rotation: 40, scale }));
 
 function defineSpiceBowl(color: string, speckColor: string): Assembly {
@@ -96,25 +96,25 @@ export const PROPS = {
   woodenSpoon: defineUtensil(
     defineSpoon('#dcab6c', { thickness: 12, bevel: 10, gloss: 0.2, roughness: 0.8, streaks: ['#99602b', 130, 7, 0.6] }),
   ),
-  spoon: defineUtensil(defineSpoon('#d5d9de', STEEL)),
+  spoon: defineUtensil(defineSpoon('#d5d9de', STEEL_MATERIAL)),
   fork: defineUtensil(createFork),
   chopsticks: groupLayers(placeItems(createChopstick, {}, [-40, 85, 1], [-40, 48, -2])),
   tomato: scaleItem(TOMATO.whole, 1.2),
   cherryTomatoes: definePair(TOMATO.whole, 0.6),
-  cucumberSlices: defineTrio(CUCUMBER.slice, 1.15),
-  mushrooms: defineTrio(MUSHROOM.slice),
+  cucumberSlices: defineTriple(CUCUMBER.slice, 1.15),
+  mushrooms: defineTriple(MUSHROOM.slice),
   onionRings: groupLayers(scatterItems(RED_ONION.ring, { count: 4, radius: 55, tilt: 0.05, scale: 1.15 })),
   greenChili: CHILI.green,
   redChilies: groupLayers(placeItems([CHILI.dried, CHILI.red], { scale: 0.9 }, [0, 25, -4], [10, -35, 10])),
-  pearlOnions: defineTrio(ONION.unpeeledPearl, 1.1),
+  pearlOnions: defineTriple(ONION.unpeeledPearl, 1.1),
   potatoes: definePair(POTATO.unpeeled),
   redPepper: scaleItem(RED_PEPPER.whole, 0.8),
   pitka: scaleItem(BREAD.pitka, 0.4),
   garlic: definePair(GARLIC.clove, 1.1),
-  olives: defineTrio(FRUIT.olive),
+  olives: defineTriple(FRUIT.olive),
   lemon: groupLayers(placeItems([CITRUS.lemonSlice, CITRUS.lemonWedge], { scale: 1.1 }, [-55, 0, 0], [65, 0, 150])),
   lime: definePair(CITRUS.limeWedge),
-  walnuts: defineTrio(WALNUT.half),
+  walnuts: defineTriple(WALNUT.half),
   bread: scaleItem(BREAD.slice, 1.15),
   parsley: groupLayers(scatterItems(LEAVES.parsley, { count: 6, radius: 75, aspect: 0.6, scale: 1.3 })),
   dill: scaleItem(SPRIGS.dill, 1.6),

@@ -3,9 +3,9 @@ import { sampleNoise } from '../math/noise';
 import type { Material, PartFactory } from '../scene';
 import { drawRectangle, fadeMarkup, repeatMarkup, strokePath } from '../svg';
 
-const SIZE: Point = [1020, 1020];
+const TABLE_SIZE: Point = [1020, 1020];
 const PLANK_WIDTH = 260;
-const MATTE: Material = { thickness: 0, bevel: 1, gloss: 0.05, translucency: 0 };
+const MATTE_MATERIAL: Material = { thickness: 0, bevel: 1, gloss: 0.05, translucency: 0 };
 
 function defineWoodTable(color: string, grainColor: string): PartFactory {
   return (random) => {
@@ -20,10 +20,10 @@ function defineWoodTable(color: string, grainColor: string): PartFactory {
       ),
     );
     return {
-      size: SIZE,
-      markup: drawRectangle(ORIGIN, SIZE, color) + plankShades + joints,
+      size: TABLE_SIZE,
+      markup: drawRectangle(ORIGIN, TABLE_SIZE, color) + plankShades + joints,
       relief: joints,
-      material: { ...MATTE, streaks: [grainColor, 380, 24, 0.6] },
+      material: { ...MATTE_MATERIAL, streaks: [grainColor, 380, 24, 0.6] },
       getHeight: (x, y) => 0.26 * sampleNoise(x / 45, (y + 14 * sampleNoise(x / 330, y / 110)) / 2.8),
       isLowResolution: true,
     };
@@ -32,10 +32,10 @@ function defineWoodTable(color: string, grainColor: string): PartFactory {
 
 function defineStoneTable(color: string, lightColor: string, darkColor: string): PartFactory {
   return () => ({
-    size: SIZE,
-    markup: drawRectangle(ORIGIN, SIZE, color),
+    size: TABLE_SIZE,
+    markup: drawRectangle(ORIGIN, TABLE_SIZE, color),
     material: {
-      ...MATTE,
+      ...MATTE_MATERIAL,
       bumps: [
         [0.6, 36],
         [0.13, 5],

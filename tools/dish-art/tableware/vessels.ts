@@ -14,7 +14,7 @@ export interface VesselForm {
   rimWidth: number;
   /** Width of the slope between the rim and the floor. */
   wallWidth: number;
-  /** Height above the floor that the contents see as elevation 0. */
+  /** Height above the floor that is elevation 0 for the contents. */
   fillLevel: number;
 }
 
@@ -22,7 +22,7 @@ export const FLOOR_THICKNESS = 12;
 export const BOARD_THICKNESS = 22;
 
 const SIDE_BOWL: VesselForm = { outline: createCircle(115), depth: 44, rimWidth: 12, wallWidth: 40, fillLevel: 26 };
-const WOOD: Material = { thickness: 9, bevel: 9, gloss: 0.1, roughness: 0.8, translucency: 0 };
+const WOOD_MATERIAL: Material = { thickness: 9, bevel: 9, gloss: 0.1, roughness: 0.8, translucency: 0 };
 
 export function defineVessel({ outline, depth, rimWidth, wallWidth }: VesselForm, glaze: Glaze): PartFactory {
   const { color, edgeColor, gloss = 0.8, drawPattern } = glaze;
@@ -100,8 +100,8 @@ function defineBoard(size: Point, markup: string, material: Partial<Material>): 
   return () => ({
     size,
     markup,
-    material: { ...WOOD, ...material },
-    getHeight: () => BOARD_THICKNESS - WOOD.thickness,
+    material: { ...WOOD_MATERIAL, ...material },
+    getHeight: () => BOARD_THICKNESS - WOOD_MATERIAL.thickness,
   });
 }
 

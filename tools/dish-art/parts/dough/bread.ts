@@ -18,7 +18,7 @@ function createBreadSlice(random: Random): Part {
   });
   return {
     size: [270, 156],
-    markup: `${svg.fillRadial(outline, [0.5, '#f7e9c8'], [1, '#ecd09a'])}<g fill="#e1c592">${pores}</g>${svg.strokePath(outline, '#b8702a', 9)}`,
+    markup: `${svg.fillGradient(outline, [0.5, '#f7e9c8'], [1, '#ecd09a'])}<g fill="#e1c592">${pores}</g>${svg.strokePath(outline, '#b8702a', 9)}`,
     relief: pores,
     material: {
       thickness: 10,
@@ -35,11 +35,14 @@ function createBreadSlice(random: Random): Part {
 }
 
 function createCracker(): Part {
-  const holes = svg.drawCircle(ORIGIN, 3.5, '#8a5420') + svg.repeatAround(6, svg.drawCircle([32, 0], 3.5, '#8a5420'));
+  const holes =
+    svg.drawCircle(ORIGIN, 3.5, '#8a5420') + svg.repeatMarkupRadially(6, svg.drawCircle([32, 0], 3.5, '#8a5420'));
   return {
     size: [140, 140],
     markup:
-      svg.drawCircle(ORIGIN, 60, '#ecbc6c') + svg.repeatAround(18, svg.drawCircle([57, 0], 11, '#ecbc6c')) + holes,
+      svg.drawCircle(ORIGIN, 60, '#ecbc6c') +
+      svg.repeatMarkupRadially(18, svg.drawCircle([57, 0], 11, '#ecbc6c')) +
+      holes,
     relief: holes,
     material: { thickness: 8, bevel: 7, gloss: 0.1, bumps: [[1, 20]], edge: ['#c8802e', 14, 0.7] },
   };
@@ -49,7 +52,7 @@ function createMekitsa(random: Random): Part {
   const outline = svg.buildBlob(random, 185, 135, 0.26, 10);
   return {
     size: [460, 340],
-    markup: svg.fillRadial(outline, [0.1, '#f8d888'], [0.5, '#e49c34'], [0.75, '#cc7820'], [1, '#f4c468']),
+    markup: svg.fillGradient(outline, [0.1, '#f8d888'], [0.5, '#e49c34'], [0.75, '#cc7820'], [1, '#f4c468']),
     material: {
       thickness: 38,
       bevel: 46,
@@ -81,12 +84,12 @@ const EGG_WASHED_CRUST: Surface = {
 
 /** Two rows of slanted `strand` segments along the x axis. */
 function createBraidLayers(strand: PartFactory, length: number, width: number, count: number): Layer[] {
-  const stagger = length / (count - 1) / 4;
+  const rowOffset = length / (count - 1) / 4;
   return [-1, 1].map((side) =>
     arrangeRow(strand, {
       count,
-      from: [-length / 2 + side * stagger, (side * width) / 2],
-      to: [length / 2 + side * stagger, (side * width) / 2],
+      from: [-length / 2 + side * rowOffset, (side * width) / 2],
+      to: [length / 2 + side * rowOffset, (side * width) / 2],
       rotation: side * 38,
       elevation: 0,
     }),

@@ -26,11 +26,11 @@ function createPizzaBase(random: Random): Part {
   const drawBlisters = (color: string, scale: number): string =>
     blisters
       .map(({ center, path, rotation }) =>
-        svg.transformMarkup(svg.fillRadial(path, [0.3, `${color}d0`], [1, `${color}00`]), center, rotation, scale),
+        svg.transformMarkup(svg.fillGradient(path, [0.3, `${color}d0`], [1, `${color}00`]), center, rotation, scale),
       )
       .join('');
   const outline = svg.buildEllipse(410);
-  const dough = svg.fillRadial(outline, [0.78, '#e58a3c'], [0.84, '#f3d093'], [0.92, '#e3a24e'], [1, '#f0cf94']);
+  const dough = svg.fillGradient(outline, [0.78, '#e58a3c'], [0.84, '#f3d093'], [0.92, '#e3a24e'], [1, '#f0cf94']);
   return {
     size: [820, 820],
     markup: svg.clipMarkup(outline, dough + drawBlisters('#a8541a', 2.8) + drawBlisters('#341508', 1.2)),
@@ -61,7 +61,7 @@ function createPizzaBase(random: Random): Part {
 function createPizzaCuts(): Part {
   return {
     size: [810, 810],
-    markup: svg.repeatAround(8, svg.strokePath('M0 0H402', '#9c3c10', 4, 0.45)),
+    markup: svg.repeatMarkupRadially(8, svg.strokePath('M0 0H402', '#9c3c10', 4, 0.45)),
     material: { thickness: -7, bevel: 2.5, gloss: 0 },
   };
 }

@@ -44,9 +44,9 @@ function buildFolds(random: Random): string {
     const radians = Math.sqrt(random(0.004, 0.985)) * COIL_RADIANS;
     const span = random(20, 85) / getCoilRadius(radians);
     const startOffset = random(-32, 20);
-    const drift = Math.min(33 - startOffset, random(5, 60));
+    const offsetDelta = Math.min(33 - startOffset, random(5, 60));
     return svg.buildPolyline(
-      mapRange(8, (_, ratio) => getCoilPoint(radians + span * ratio, startOffset + drift * ratio)),
+      mapRange(8, (_, ratio) => getCoilPoint(radians + span * ratio, startOffset + offsetDelta * ratio)),
     );
   });
 }
@@ -92,7 +92,7 @@ const DIAMOND_CENTERS = mapRange(9, (row) =>
 ).flat();
 
 function createBaklavaPieces(): Part {
-  const diamond = svg.fillRadial('M-121 0L0 -71L121 0L0 71Z', [0.1, '#d88428'], [0.75, '#f2bc58']);
+  const diamond = svg.fillGradient('M-121 0L0 -71L121 0L0 71Z', [0.1, '#d88428'], [0.75, '#f2bc58']);
   const pieces = DIAMOND_CENTERS.map((center) => svg.transformMarkup(diamond, center)).join('');
   return {
     size: [790, 600],
@@ -164,13 +164,13 @@ function createQuiche(random: Random): Part {
       svg.drawRectangle([0, 6], [24, 5], '#eeb088', 2);
     return svg.transformMarkup(lardon, pickPointInEllipse(random, 285), random(0, 180));
   });
-  const filling = svg.fillRadial(svg.buildEllipse(312), [0.7, '#fbda70'], [0.94, '#f0b644'], [1, '#b46820']);
+  const filling = svg.fillGradient(svg.buildEllipse(312), [0.7, '#fbda70'], [0.94, '#f0b644'], [1, '#b46820']);
   return {
     size: [744, 744],
     markup: svg.fillPath(flutes, '#e6ac5a') + filling + bacon,
     relief:
       svg.overlayMarkup(bacon, svg.fillPath(flutes, '#fff')) +
-      svg.repeatAround(36, svg.strokePath('M322 0H365', '#fff', 24)),
+      svg.repeatMarkupRadially(36, svg.strokePath('M322 0H365', '#fff', 24)),
     material: {
       ...CRUSTS.cheese,
       thickness: 22,

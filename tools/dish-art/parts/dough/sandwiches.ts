@@ -5,7 +5,7 @@ import { FRUIT } from '../fruit';
 import { defineZigzag } from '../generic/coatings';
 import { defineStrip } from '../generic/pieces';
 import { createSolid, defineDisc, defineRoll } from '../generic/shapes';
-import { defineCream, defineSauce, MEATS, WET } from '../generic/surfaces';
+import { defineCream, defineSauce, MEATS, WET_MATERIAL } from '../generic/surfaces';
 import { FLAKES, LEAVES } from '../herbs';
 import { MINCE } from '../meat/mince';
 import { SEEDS } from '../nuts';
@@ -78,7 +78,7 @@ const BURGER: Assembly = {
 };
 
 const FRANKFURTER: Surface = {
-  ...WET,
+  ...WET_MATERIAL,
   color: '#cc6434',
   stains: [['#8e2c12', 50, 0.2, 0.6]],
   edge: ['#8a2a12', 14, 0.6],

@@ -6,7 +6,7 @@ import { defineZigzag } from '../generic/coatings';
 import { addGrillMarks, overrideMaterial } from '../generic/modifiers';
 import { defineDice, defineStrip } from '../generic/pieces';
 import { applyOverlay, createSolid, defineBlock, defineDisc, defineRoll, defineSector } from '../generic/shapes';
-import { CRUSTS, defineCream, MEATS, WET } from '../generic/surfaces';
+import { CRUSTS, defineCream, MEATS, WET_MATERIAL } from '../generic/surfaces';
 import { GRAINS, RICE } from '../grains';
 import { LEAVES } from '../herbs';
 import { MINCE } from '../meat/mince';
@@ -140,7 +140,7 @@ function createRicePaper(): Part {
   return {
     size: [450, 150],
     markup: svg.fillPath(svg.buildRoundedRectangle(446, 146, 64), '#fdfaf0', 0.2),
-    material: { ...WET, thickness: 0, bevel: 1, translucency: 1 },
+    material: { ...WET_MATERIAL, thickness: 0, bevel: 1, translucency: 1 },
   };
 }
 
@@ -148,7 +148,7 @@ const SPRING_ROLL: Assembly = {
   layers: [
     placeItem(
       defineRoll(
-        { ...WET, color: '#e6e2cc', translucency: 1, thickness: 48, streaks: ['#d8d4b4', 70, 5, 0.7] },
+        { ...WET_MATERIAL, color: '#e6e2cc', translucency: 1, thickness: 48, streaks: ['#d8d4b4', 70, 5, 0.7] },
         [460, 146],
         4,
       ),

@@ -6,7 +6,7 @@ import { placeItem } from '../../placement';
 import type { Layer, PartFactory, Placement, Surface } from '../../scene';
 import * as svg from '../../svg';
 import { createSolid } from './shapes';
-import { WET } from './surfaces';
+import { WET_MATERIAL } from './surfaces';
 
 /** Fills the vessel up to `elevation` (default 0). Earlier parts show through according to their depth. */
 export function fillVessel(surface: Surface, placement: Placement = {}): Layer {
@@ -44,7 +44,7 @@ export function definePool(surface: Surface, [length, width]: Point, irregularit
 /** A translucent film of oil. Place it in drape mode. */
 export function defineOilPool(size: Point): PartFactory {
   return (random) => {
-    const pool = definePool({ ...WET, color: '#e8b028' }, size, 0.1)(random);
+    const pool = definePool({ ...WET_MATERIAL, color: '#e8b028' }, size, 0.1)(random);
     return { ...pool, markup: svg.fadeMarkup(0.52, pool.markup) };
   };
 }
@@ -57,11 +57,11 @@ export function defineDrizzle(color: string, radius: number, width = 8, opacity 
       const center = getPolarPoint(radius * (0.35 + ratio * 0.65), phase + ratio * TAU * 1.9);
       return svg.drawCircle(center, Math.max(0, width / 2 + 8 * sampleNoise(ratio * 17, phase)), color);
     });
-    const side = radius * 2 + width + 20;
+    const sideLength = radius * 2 + width + 20;
     return {
-      size: [side, side],
+      size: [sideLength, sideLength],
       markup: svg.fadeMarkup(opacity, droplets),
-      material: { ...WET, thickness: 1.6, bevel: 5, warp: [radius * 0.05, 90] },
+      material: { ...WET_MATERIAL, thickness: 1.6, bevel: 5, warp: [radius * 0.05, 90] },
     };
   };
 }
@@ -70,15 +70,15 @@ export function defineDrizzle(color: string, radius: number, width = 8, opacity 
 export function defineSpiral(color: string, radius: number, turnCount: number, width: number): PartFactory {
   return (random) => {
     const phase = random(0, TAU);
-    const side = (radius + width) * 2;
+    const sideLength = (radius + width) * 2;
     return {
-      size: [side, side],
+      size: [sideLength, sideLength],
       markup: svg.repeatMarkup(1400, (_, ratio) => {
         const center = getPolarPoint(radius * ratio, phase + ratio * TAU * turnCount);
         const widthRatio = (1 - ratio ** 8) * (1 + 0.6 * sampleNoise(ratio * 14, phase));
         return svg.drawCircle(center, Math.max(2, (width / 2) * widthRatio), color);
       }),
-      material: { ...WET, translucency: 1, thickness: 2, bevel: 10, warp: [11, 85] },
+      material: { ...WET_MATERIAL, translucency: 1, thickness: 2, bevel: 10, warp: [11, 85] },
     };
   };
 }
@@ -92,7 +92,7 @@ export function defineZigzag(color: string, [length, width]: Point, waveCount: n
   return () => ({
     size: [length + lineWidth, width + lineWidth],
     markup: svg.strokePath(svg.buildPolyline(points), color, lineWidth),
-    material: { ...WET, thickness: lineWidth * 0.4, bevel: lineWidth / 2, warp: [5, 60] },
+    material: { ...WET_MATERIAL, thickness: lineWidth * 0.4, bevel: lineWidth / 2, warp: [5, 60] },
   });
 }
 
@@ -100,7 +100,7 @@ export function defineDrop(color: string, opacity: number): PartFactory {
   return (random) => ({
     size: [24, 24],
     markup: svg.fillPath(svg.buildBlob(random, 10, 9, 0.14), color, opacity),
-    material: { ...WET, thickness: 1.1, bevel: 5, translucency: 1 },
+    material: { ...WET_MATERIAL, thickness: 1.1, bevel: 5, translucency: 1 },
   });
 }
 
@@ -113,7 +113,7 @@ export function drapeSauce(color: string, [radiusX, radiusY]: Point, opacity: nu
     return {
       size: [radiusX * 2 + 40, radiusY * 2 + 40],
       markup: svg.fadeMarkup(opacity, svg.blurMarkup(6, patches)),
-      material: { ...WET, gloss: 1.2, thickness: 0, bevel: 1, warp: [9, 26] },
+      material: { ...WET_MATERIAL, gloss: 1.2, thickness: 0, bevel: 1, warp: [9, 26] },
       isLowResolution: true,
     };
   };
@@ -126,9 +126,9 @@ export function definePowderLines(color: string, radius: number, lineCount: numb
     size: [radius * 2 + 40, radius * 2 + 40],
     markup: svg.repeatMarkup(lineCount, (index) => {
       const y = (((index + 1) / (lineCount + 1)) * 2 - 1) * radius;
-      const reach = Math.sqrt(radius ** 2 - y ** 2);
-      return svg.repeatMarkup(Math.round(reach * 9), () => {
-        const [x, offsetY] = pickPointInEllipse(random, reach, 8 + 34 * random() ** 3);
+      const halfLength = Math.sqrt(radius ** 2 - y ** 2);
+      return svg.repeatMarkup(Math.round(halfLength * 9), () => {
+        const [x, offsetY] = pickPointInEllipse(random, halfLength, 8 + 34 * random() ** 3);
         return svg.drawCircle([x, y + offsetY], random(0.8, 2.6), color, random(0.2, 0.7));
       });
     }),
@@ -141,7 +141,7 @@ export function defineDusting(color: string, radius: number): PartFactory {
   return (random) => ({
     size: [radius * 2, radius * 2],
     markup:
-      svg.fillRadial(svg.buildEllipse(radius * 0.8), [0, `${color}88`], [1, `${color}00`]) +
+      svg.fillGradient(svg.buildEllipse(radius * 0.8), [0, `${color}88`], [1, `${color}00`]) +
       svg.repeatMarkup(Math.round(radius ** 2 / 9), () =>
         svg.drawCircle(pickPointInEllipse(random, radius * random(0.4, 1)), random(0.6, 2), color, 0.8),
       ),

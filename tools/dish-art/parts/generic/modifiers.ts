@@ -35,11 +35,11 @@ export function addGrillMarks(createPart: PartFactory, spacing = 56, color = '#2
   return (random) => {
     const part = createPart(random);
     const [length, width] = part.size;
-    const slant = width * 0.38;
-    const startX = -length / 2 - slant + random(0, spacing);
-    const marks = svg.repeatMarkup(Math.ceil((length + slant) / spacing), (index) =>
+    const skewX = width * 0.38;
+    const startX = -length / 2 - skewX + random(0, spacing);
+    const marks = svg.repeatMarkup(Math.ceil((length + skewX) / spacing), (index) =>
       svg.strokePath(
-        `M${startX + index * spacing} ${-width / 2}l${slant} ${width}`,
+        `M${startX + index * spacing} ${-width / 2}l${skewX} ${width}`,
         color,
         spacing * random(0.19, 0.27),
         0.9,

@@ -4,7 +4,7 @@ import { pickItem } from '../../math/random';
 import { heapItems, placeItem } from '../../placement';
 import type { Assembly, Item, Material, Part, PartFactory } from '../../scene';
 import * as svg from '../../svg';
-import { WET } from './surfaces';
+import { WET_MATERIAL } from './surfaces';
 
 type Colors = readonly string[];
 
@@ -17,7 +17,7 @@ export function defineDice(size: number, colors: Colors, skinColor?: string): Pa
       size: [length, width],
       markup: svg.drawRectangle(ORIGIN, [length, width], pickItem(random, colors), size * 0.12) + skin,
       material: {
-        ...WET,
+        ...WET_MATERIAL,
         thickness: size * 0.4,
         bevel: size * 0.2,
         warp: [size * 0.05, size * 0.7],
@@ -67,7 +67,7 @@ export function defineStrip([length, width]: Point, colors: Colors, material: Pa
       size: [length + width, length * 0.34 + width],
       markup: svg.strokePath(path, pickItem(random, colors), width * random(0.8, 1)),
       material: {
-        ...WET,
+        ...WET_MATERIAL,
         gloss: 0.6,
         thickness: width * 0.45,
         bevel: width * 0.35,
@@ -86,21 +86,21 @@ export function defineShred([length, width]: Point, colors: Colors): PartFactory
     return {
       size: [length, length * 0.3 + width],
       markup: svg.fillPath(outline, pickItem(random, colors)),
-      material: { ...WET, translucency: 1, thickness: 4, bevel: 4, warp: [4, 30], bumps: [[1.2, 18]] },
+      material: { ...WET_MATERIAL, translucency: 1, thickness: 4, bevel: 4, warp: [4, 30], bumps: [[1.2, 18]] },
     };
   };
 }
 
-/** A ring with skin on the outside, or an arc of it when `turns` is less than 1. */
+/** A ring with skin on the outside, or an arc of it when `turnCount` is less than 1. */
 export function defineRing(
   radius: number,
   width: number,
   skinColor: string,
   fleshColor: string,
-  turns = 1,
+  turnCount = 1,
 ): PartFactory {
   return (random) => {
-    const sweep = TAU * (turns < 1 ? turns * random(0.8, 1.2) : 1.05);
+    const sweep = TAU * (turnCount < 1 ? turnCount * random(0.8, 1.2) : 1.05);
     const buildArc = (arcRadius: number): string =>
       svg.buildPolyline(mapRange(40, (_, ratio) => getPolarPoint(arcRadius, (ratio - 0.5) * sweep)));
     const ring =
@@ -108,8 +108,8 @@ export function defineRing(
       svg.strokePath(buildArc(radius - width * 0.2), fleshColor, width * 0.62);
     return {
       size: [radius * 2 + width, radius * 2 + width],
-      markup: svg.transformMarkup(ring, [turns < 1 ? -radius * 0.7 : 0, 0]),
-      material: { ...WET, thickness: width * 0.6, bevel: width * 0.45, warp: [radius * 0.09, radius] },
+      markup: svg.transformMarkup(ring, [turnCount < 1 ? -radius * 0.7 : 0, 0]),
+      material: { ...WET_MATERIAL, thickness: width * 0.6, bevel: width * 0.45, warp: [radius * 0.09, radius] },
       getHeight: () => 4,
     };
   };

@@ -3,9 +3,9 @@ import { convertToRadians, getPolarPoint, type Point } from '../../math/geometry
 import type { Material, Part, PartFactory, Surface } from '../../scene';
 import * as svg from '../../svg';
 
-/** Fills `path` with `surface`. Values that the surface sets replace those of `form`. */
-export function createSolid({ color, ...material }: Surface, path: string, size: Point, form: Material): Part {
-  return { size, markup: svg.fillPath(path, color), material: { ...form, ...material } };
+/** Fills `path` with `surface`. Values that the surface sets replace those of `baseMaterial`. */
+export function createSolid({ color, ...material }: Surface, path: string, size: Point, baseMaterial: Material): Part {
+  return { size, markup: svg.fillPath(path, color), material: { ...baseMaterial, ...material } };
 }
 
 /** Draws `overlay` on `part` without changing its outline. */
@@ -47,7 +47,7 @@ export function defineBlock(surface: Surface, size: Point, thickness: number, co
 export function defineRoll(surface: Surface, [length, width]: Point, foldCount = 0): PartFactory {
   return (random) => {
     const path = svg.buildRoundedRectangle(length * random(0.94, 1), width, width * 0.44);
-    const form: Material = {
+    const baseMaterial: Material = {
       thickness: width * 0.46,
       bevel: width * 0.48,
       warp: [2.5, 30],
@@ -62,7 +62,7 @@ export function defineRoll(surface: Surface, [length, width]: Point, foldCount =
         3,
       );
     });
-    return { ...createSolid(surface, path, [length, width], form), relief };
+    return { ...createSolid(surface, path, [length, width], baseMaterial), relief };
   };
 }
 
@@ -70,10 +70,10 @@ export function defineRoll(surface: Surface, [length, width]: Point, foldCount =
 export function defineChunk(surface: Surface, [length, width]: Point): PartFactory {
   return (random) => {
     const path = `${svg.buildPolyline(svg.createOutlinePoints(random, [length * 0.42, width * 0.42], 0.2, 5))}Z`;
-    const form: Material = { thickness: width * 0.36, bevel: width * 0.24, warp: [width * 0.04, width * 0.5] };
+    const baseMaterial: Material = { thickness: width * 0.36, bevel: width * 0.24, warp: [width * 0.04, width * 0.5] };
     const [slopeX, slopeY] = [random(-0.15, 0.15), random(0.1, 0.3)];
     return {
-      ...createSolid(surface, path, [length + width * 0.3, width * 1.3], form),
+      ...createSolid(surface, path, [length + width * 0.3, width * 1.3], baseMaterial),
       markup: svg.fillPath(path, surface.color) + svg.strokePath(path, surface.color, width * 0.28),
       getHeight: (x, y) => width * 0.12 - Math.abs(x * slopeX + y * slopeY),
     };

@@ -2,7 +2,7 @@
 import { ORIGIN } from '../../math/geometry';
 import type { PartFactory } from '../../scene';
 import * as svg from '../../svg';
-import { WET } from './surfaces';
+import { WET_MATERIAL } from './surfaces';
 
 type SliceColors = readonly [flesh: string, outerFlesh: string, skin: string];
 
@@ -14,12 +14,12 @@ export function defineRoundSlice(radius: number, [flesh, outerFlesh, skin]: Slic
     return {
       size: [radius * 2.1 + 5, radius * 2.1 + 5],
       markup:
-        svg.fillRadial(outline, [0.68, flesh], [1, outerFlesh]) +
+        svg.fillGradient(outline, [0.68, flesh], [1, outerFlesh]) +
         scaledCore +
         svg.strokePath(outline, skin, 2.5 + radius / 20),
       relief: scaledCore,
       material: {
-        ...WET,
+        ...WET_MATERIAL,
         thickness: 6,
         bevel: 3.5,
         reliefDepth: 1.2,

@@ -1,12 +1,12 @@
 // Surfaces combine with the shapes in shapes.ts and coatings.ts.
 import type { Material, Surface } from '../../scene';
 
-export const WET: Partial<Material> = { gloss: 0.9, roughness: 0.1, translucency: 0.7 };
+export const WET_MATERIAL: Partial<Material> = { gloss: 0.9, roughness: 0.1, translucency: 0.7 };
 
 /** A thin liquid. `edgeColor` shows near the vessel's wall. */
 export function defineBroth(color: string, edgeColor: string, cloudColor: string): Surface {
   return {
-    ...WET,
+    ...WET_MATERIAL,
     color,
     bumps: [
       [1.3, 42],
@@ -20,7 +20,7 @@ export function defineBroth(color: string, edgeColor: string, cloudColor: string
 /** A pulpy sauce or relish. */
 export function defineSauce(color: string, darkColor: string, lightColor: string): Surface {
   return {
-    ...WET,
+    ...WET_MATERIAL,
     color,
     translucency: 0.45,
     bumps: [

@@ -4,7 +4,7 @@ import * as svg from '../../svg';
 import { addGrillMarks, addStains } from '../generic/modifiers';
 import { defineRing } from '../generic/pieces';
 import { applyOverlay, createSolid, defineChunk, defineDisc } from '../generic/shapes';
-import { CRUSTS, defineCream, defineSear, MEATS, WET } from '../generic/surfaces';
+import { CRUSTS, defineCream, defineSear, MEATS, WET_MATERIAL } from '../generic/surfaces';
 import { createShankBone, defineFibrousChunk, defineRareSlice } from './cuts';
 
 function createHalfRibeye(): Part {
@@ -39,8 +39,8 @@ function createLambMeat(): Part {
   const outline =
     'M-330 0C-336 -150 -200 -200 -70 -164C50 -132 130 -62 250 -52Q270 -10 250 34C140 40 70 110 -50 152C-190 200 -324 150 -330 0Z';
   const scores = svg.repeatMarkup(4, (index) => {
-    const reach = 125 - index * index * 7;
-    return `M${index * 88 - 215} ${-reach}q14 ${reach} -26 ${reach * 2}q-12 ${-reach} 26 ${-reach * 2}Z`;
+    const extentY = 125 - index * index * 7;
+    return `M${index * 88 - 215} ${-extentY}q14 ${extentY} -26 ${extentY * 2}q-12 ${-extentY} 26 ${-extentY * 2}Z`;
   });
   const meat = createSolid(LAMB_CRUST, outline, [680, 370], {
     thickness: 90,
@@ -89,7 +89,7 @@ export const BEEF = {
     ['#c8741c', 110, 0.1, 0.4],
   ),
   tripe: defineChunk(
-    { ...WET, color: '#ecca92', bumps: [[0.8, 7]], crest: ['#fbe8c0', 1, 0.7], edge: ['#e07a28', 7, 0.7] },
+    { ...WET_MATERIAL, color: '#ecca92', bumps: [[0.8, 7]], crest: ['#fbe8c0', 1, 0.7], edge: ['#e07a28', 7, 0.7] },
     [84, 46],
   ),
 };

@@ -48,7 +48,7 @@ function createChashu(random: Random): Part {
     const mark = svg.fillPath(svg.buildBlob(random, random(6, 22), random(3, 7)), '#6e2c0a', random(0.3, 0.8));
     return svg.transformMarkup(mark, pickPointInEllipse(random, 80, 58), random(-20, 20));
   });
-  const meat = svg.fillRadial(outline, [0, '#dba07c'], [0.7, '#cc8756'], [1, '#b0622a']);
+  const meat = svg.fillGradient(outline, [0, '#dba07c'], [0.7, '#cc8756'], [1, '#b0622a']);
   return {
     size: [204, 152],
     markup: svg.clipMarkup(outline, meat + svg.blurMarkup(1.6, fatBands) + svg.blurMarkup(2.6, searMarks)),

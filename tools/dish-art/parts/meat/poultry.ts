@@ -41,10 +41,10 @@ const HOT_GLAZE: Surface = {
 /** The middle joint of a wing, with the ends of its two bones at the right. */
 function createWingFlat(random: Random): Part {
   const outline = `M-122 -16C-90 ${random(-84, -72)} 50 -70 108 -32Q122 0 108 30C40 56 -70 66 -118 26Q-132 4 -122 -16Z`;
-  const flat = createSolid(HOT_GLAZE, outline, [280, 140], { thickness: 36, bevel: 42, warp: [4, 34], reliefBlur: 5 });
+  const wing = createSolid(HOT_GLAZE, outline, [280, 140], { thickness: 36, bevel: 42, warp: [4, 34], reliefBlur: 5 });
   return {
-    ...flat,
-    markup: svg.mirrorMarkup(svg.strokePath('M90 12L122 14', '#ecd2a0', 24)) + flat.markup,
+    ...wing,
+    markup: svg.mirrorMarkup(svg.strokePath('M90 12L122 14', '#ecd2a0', 24)) + wing.markup,
     relief: svg.strokePath('M-80 0Q0 -12 90 0', '#000', 12),
   };
 }

@@ -4,7 +4,7 @@ import type { Part, Surface } from '../../scene';
 import * as svg from '../../svg';
 import { defineDice } from '../generic/pieces';
 import { applyOverlay, createSolid } from '../generic/shapes';
-import { defineSear, WET } from '../generic/surfaces';
+import { defineSear, WET_MATERIAL } from '../generic/surfaces';
 import { defineFibrousChunk } from '../meat/cuts';
 
 /** A cross-section of a fish, with the skin around it and the spine at its center. */
@@ -23,7 +23,7 @@ function createFishSteak(random: Random): Part {
       svg.drawCircle([2, 0], 9, '#c9ab80') +
       svg.strokePath('M80 -24C30 -74 -74 -62 -78 0C-74 62 30 74 80 24', '#7c8286', 8),
     relief: drawFlakes('#000'),
-    material: { ...WET, thickness: 22, bevel: 12, reliefDepth: 2, warp: [3, 36], bumps: [[1, 16]] },
+    material: { ...WET_MATERIAL, thickness: 22, bevel: 12, reliefDepth: 2, warp: [3, 36], bumps: [[1, 16]] },
   };
 }
 
@@ -55,7 +55,7 @@ function createSalmonFillet(random: Random): Part {
     reliefBlur: 2.5,
   });
   const crust = svg.transformMarkup(
-    svg.fillRadial(outline, [0.1, '#b8541a'], [0.7, '#d8702a'], [1, '#9c4012']),
+    svg.fillGradient(outline, [0.1, '#b8541a'], [0.7, '#d8702a'], [1, '#9c4012']),
     [0, -26],
     0,
     0.92,

@@ -39,41 +39,41 @@ function defineFins({ bodyWidth, backColor, flankColor }: FishOptions): PartFact
 
 function defineFishBody(options: FishOptions): PartFactory {
   const { bodyWidth, backColor, flankColor, bellyColor, pattern = '', slashCount = 0, grillMarkCount = 0 } = options;
-  const half = bodyWidth / 2;
-  const back = `M-365 0C-330 ${-half * 0.6} -220 ${-half} -90 ${-half}C60 ${-half} 170 ${-half * 0.45} 268 -22`;
-  const belly = `268 22C170 ${half * 0.45} 60 ${half} -90 ${half}C-220 ${half} -330 ${half * 0.62} -365 12`;
+  const halfWidth = bodyWidth / 2;
+  const back = `M-365 0C-330 ${-halfWidth * 0.6} -220 ${-halfWidth} -90 ${-halfWidth}C60 ${-halfWidth} 170 ${-halfWidth * 0.45} 268 -22`;
+  const belly = `268 22C170 ${halfWidth * 0.45} 60 ${halfWidth} -90 ${halfWidth}C-220 ${halfWidth} -330 ${halfWidth * 0.62} -365 12`;
   const outline = `${back}Q282 0 ${belly}Z`;
-  const gill = `M-232 ${-half * 0.7}Q-172 0 -240 ${half * 0.8}M-366 8q26 10 52 6`;
+  const gill = `M-232 ${-halfWidth * 0.7}Q-172 0 -240 ${halfWidth * 0.8}M-366 8q26 10 52 6`;
   const scales = svg.repeatMarkup(
     420,
     (index) =>
-      `M${(index % 30) * 16 - 200 + (Math.floor(index / 30) % 2) * 8} ${(Math.floor(index / 30) / 7 - 1) * half}q9 ${half / 14} 0 ${half / 7}`,
+      `M${(index % 30) * 16 - 200 + (Math.floor(index / 30) % 2) * 8} ${(Math.floor(index / 30) / 7 - 1) * halfWidth}q9 ${halfWidth / 14} 0 ${halfWidth / 7}`,
   );
   const slashes = svg.repeatMarkup(slashCount, (_, ratio) => {
-    const reach = half * (0.62 - ratio * 0.22);
-    return `M${ratio * 290 - 110} ${-reach}q8 ${reach} -34 ${reach * 2}q-4 ${-reach} 34 ${-reach * 2}Z`;
+    const extentY = halfWidth * (0.62 - ratio * 0.22);
+    return `M${ratio * 290 - 110} ${-extentY}q8 ${extentY} -34 ${extentY * 2}q-4 ${-extentY} 34 ${-extentY * 2}Z`;
   });
   const grillLines = svg.repeatMarkup(
     grillMarkCount,
-    (_, ratio) => `M${ratio * 400 - 170} ${-half}l${half * 0.7} ${bodyWidth}`,
+    (_, ratio) => `M${ratio * 400 - 170} ${-halfWidth}l${halfWidth * 0.7} ${bodyWidth}`,
   );
   const grillMarks = svg.blurMarkup(
     4,
     svg.strokePath(grillLines, '#9a4c12', 34, 0.5) + svg.strokePath(grillLines, '#341606', 14, 0.9),
   );
   const shading = svg.blurMarkup(
-    half / 6,
-    svg.strokePath(back, backColor, half * 1.05) + svg.strokePath(`M${belly}`, bellyColor, half * 0.95),
+    halfWidth / 6,
+    svg.strokePath(back, backColor, halfWidth * 1.05) + svg.strokePath(`M${belly}`, bellyColor, halfWidth * 0.95),
   );
   const sideFin = svg.transformMarkup(svg.fillPath('M0 0Q50 -10 84 18Q44 42 0 14Z', backColor, 0.7), [
     -200,
-    half * 0.25,
+    halfWidth * 0.25,
   ]);
   const eye = svg.transformMarkup(
     svg.drawCircle(ORIGIN, 17, backColor) +
       svg.drawCircle(ORIGIN, 14, '#f3e8cc') +
       svg.drawCircle(ORIGIN, 8, '#221a14'),
-    [-298, -half * 0.14],
+    [-298, -halfWidth * 0.14],
   );
   const details =
     svg.strokePath(scales, backColor, 1.3, 0.35) +
@@ -93,8 +93,8 @@ function defineFishBody(options: FishOptions): PartFactory {
     material: {
       gloss: 0.9,
       roughness: 0.2,
-      thickness: half * 0.45,
-      bevel: half * 0.85,
+      thickness: halfWidth * 0.45,
+      bevel: halfWidth * 0.85,
       warp: [2, 50],
       bumps: [
         [1.2, 30],

@@ -3,7 +3,7 @@ import type { Random } from '../../math/random';
 import type { Part } from '../../scene';
 import * as svg from '../../svg';
 import { defineRing } from '../generic/pieces';
-import { CRUSTS, WET } from '../generic/surfaces';
+import { CRUSTS, WET_MATERIAL } from '../generic/surfaces';
 
 /** A peeled, curled shrimp with its tail on. */
 function createShrimp(random: Random): Part {
@@ -23,7 +23,7 @@ function createShrimp(random: Random): Part {
     markup: tail + svg.overlayMarkup(body, back + svg.blurMarkup(1.8, joints)),
     relief: joints,
     material: {
-      ...WET,
+      ...WET_MATERIAL,
       thickness: 20,
       bevel: 22,
       reliefDepth: -3,
@@ -39,11 +39,11 @@ function createShrimp(random: Random): Part {
 function createMussel(random: Random): Part {
   const shell = 'M-76 4C-50 -22 0 -44 44 -36C88 -26 88 30 40 35C0 38 -50 24 -76 4Z';
   const flesh = svg.buildBlob(random, 40, 21, 0.12);
-  const lid = svg.transformMarkup(svg.fillRadial(shell, [0.3, '#343a50'], [1, '#14141c']), [-6, -24], -20);
-  const lining = svg.fillRadial(shell, [0.5, '#c5ccd6'], [1, '#46526e']) + svg.strokePath(shell, '#14141c', 8);
+  const lid = svg.transformMarkup(svg.fillGradient(shell, [0.3, '#343a50'], [1, '#14141c']), [-6, -24], -20);
+  const lining = svg.fillGradient(shell, [0.5, '#c5ccd6'], [1, '#46526e']) + svg.strokePath(shell, '#14141c', 8);
   const meat =
     svg.strokePath(flesh, '#6a3210', 4) +
-    svg.fillRadial(flesh, [0, '#fbb45a'], [1, '#ee7e20']) +
+    svg.fillGradient(flesh, [0, '#fbb45a'], [1, '#ee7e20']) +
     svg.strokePath('M-26 2Q0 -7 30 2', '#b8541a', 2.5);
   return {
     size: [170, 144],
@@ -51,8 +51,16 @@ function createMussel(random: Random): Part {
     relief:
       svg.fillPath(shell, '#222') +
       svg.strokePath(shell, '#ccc', 7) +
-      svg.transformMarkup(svg.fillRadial(flesh, [0.3, '#fff'], [1, '#777']), [18, 0], -5),
-    material: { ...WET, translucency: 0.2, thickness: 14, bevel: 12, reliefDepth: 8, reliefBlur: 2, bumps: [[0.4, 9]] },
+      svg.transformMarkup(svg.fillGradient(flesh, [0.3, '#fff'], [1, '#777']), [18, 0], -5),
+    material: {
+      ...WET_MATERIAL,
+      translucency: 0.2,
+      thickness: 14,
+      bevel: 12,
+      reliefDepth: 8,
+      reliefBlur: 2,
+      bumps: [[0.4, 9]],
+    },
     getHeight: () => 10,
   };
 }

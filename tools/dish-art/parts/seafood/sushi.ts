@@ -6,7 +6,7 @@ import * as svg from '../../svg';
 import { defineDollop } from '../generic/coatings';
 import { overrideMaterial } from '../generic/modifiers';
 import { defineDice, defineMound } from '../generic/pieces';
-import { defineSauce, WET } from '../generic/surfaces';
+import { defineSauce, WET_MATERIAL } from '../generic/surfaces';
 import { RICE } from '../grains';
 
 function createNoriSheet(): Part {
@@ -34,7 +34,7 @@ function createGingerSlice(random: Random): Part {
     size: [102, 68],
     markup: svg.fillPath(svg.buildBlob(random, 46, 30, 0.1), '#fbcdb4'),
     material: {
-      ...WET,
+      ...WET_MATERIAL,
       thickness: 1.5,
       bevel: 1.5,
       warp: [3, 30],
@@ -53,13 +53,13 @@ function defineNigiri(color: string, darkColor: string, fatColor: string): Assem
     const stripes = svg.repeatMarkup(11, (index) =>
       svg.strokePath(`M${index * 26 - 160 + random(-3, 3)} -56q44 40 46 112`, fatColor, random(2.5, 5.5), 0.85),
     );
-    const flesh = svg.fillRadial(FISH_SLICE_OUTLINE, [0.2, color], [1, darkColor]);
+    const flesh = svg.fillGradient(FISH_SLICE_OUTLINE, [0.2, color], [1, darkColor]);
     return {
       size: [246, 108],
       markup: svg.clipMarkup(FISH_SLICE_OUTLINE, flesh + svg.blurMarkup(0.9, stripes)),
       relief: stripes,
       material: {
-        ...WET,
+        ...WET_MATERIAL,
         roughness: 0.22,
         thickness: 12,
         bevel: 10,

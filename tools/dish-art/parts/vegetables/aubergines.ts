@@ -6,7 +6,7 @@ import { addSauceCoat, overrideMaterial } from '../generic/modifiers';
 import { defineDice } from '../generic/pieces';
 import { defineDisc } from '../generic/shapes';
 import { defineRoundSlice, drawSeedFan } from '../generic/slices';
-import { WET } from '../generic/surfaces';
+import { WET_MATERIAL } from '../generic/surfaces';
 import { SAUCES } from '../sauces';
 import { ONION } from './onions';
 import { GREEN_PEPPER } from './peppers';
@@ -30,7 +30,7 @@ function createAubergineHalf(random: Random): Part {
       svg.transformMarkup(svg.fillPath(outline, '#c89040'), [20, 0], 0, 0.76) +
       svg.strokePath('M-250 0q-34 0 -54 -20', '#66742a', 22) +
       svg.fillPath(calyx, '#66742a'),
-    material: { ...WET, translucency: 0.2, thickness: 40, bevel: 34, warp: [3, 50], bumps: [[1.2, 22]] },
+    material: { ...WET_MATERIAL, translucency: 0.2, thickness: 40, bevel: 34, warp: [3, 50], bumps: [[1.2, 22]] },
   };
 }
 

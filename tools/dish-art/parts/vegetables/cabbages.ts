@@ -6,7 +6,7 @@ import * as svg from '../../svg';
 import { addSauceCoat } from '../generic/modifiers';
 import { defineShred, defineStrip } from '../generic/pieces';
 import { applyOverlay, defineRoll } from '../generic/shapes';
-import { defineCream, WET } from '../generic/surfaces';
+import { defineCream, WET_MATERIAL } from '../generic/surfaces';
 
 function createBroccoliFloret(random: Random): Part {
   const centers = [0, 1, 2, 3, 4, 5].map((index) =>
@@ -14,7 +14,9 @@ function createBroccoliFloret(random: Random): Part {
   );
   const drawBuds = (color: string, edgeColor: string): string =>
     centers
-      .map((center) => svg.transformMarkup(svg.fillRadial(svg.buildEllipse(27), [0.3, color], [1, edgeColor]), center))
+      .map((center) =>
+        svg.transformMarkup(svg.fillGradient(svg.buildEllipse(27), [0.3, color], [1, edgeColor]), center),
+      )
       .join('');
   return {
     size: [176, 140],
@@ -48,7 +50,7 @@ function createCauliflowerSteak(random: Random): Part {
   const drawStalk = (color: string): string =>
     svg.strokePath(branches, color, 21) + svg.strokePath('M0 70V122', color, 58);
   const drawBuds = (centerColor: string, edgeColor: string): string => {
-    const bud = svg.fillRadial(svg.buildEllipse(19), [0.1, centerColor], [1, edgeColor]);
+    const bud = svg.fillGradient(svg.buildEllipse(19), [0.1, centerColor], [1, edgeColor]);
     return buds.map((center) => svg.transformMarkup(bud, center)).join('');
   };
   return {
@@ -111,7 +113,7 @@ export const CAULIFLOWER = { steak: createCauliflowerSteak };
 export const SARMA = {
   cabbage: defineLeafRoll(
     {
-      ...WET,
+      ...WET_MATERIAL,
       color: '#d4b456',
       bumps: [[1.1, 16]],
       stains: [['#d0641a', 60, 0.15, 0.65]],

@@ -6,12 +6,12 @@ import { addGrillMarks, addStains, overrideMaterial } from '../generic/modifiers
 import { defineDice } from '../generic/pieces';
 import { defineBall, defineBlock, defineRoll } from '../generic/shapes';
 import { defineRoundSlice, drawSeedFan, halveSlice } from '../generic/slices';
-import { WET } from '../generic/surfaces';
+import { WET_MATERIAL } from '../generic/surfaces';
 import { FLAKES } from '../herbs';
 import { WALNUT } from '../nuts';
 import { SAUCES } from '../sauces';
 
-const CUCUMBER_CORE = svg.repeatAround(
+const CUCUMBER_CORE = svg.repeatMarkupRadially(
   3,
   svg.fillPath('M3 0L18 -20Q38 0 18 20Z', '#b5d67c', 0.85) + drawSeedFan(4, 19, 66, '#f5f8d8'),
 );
@@ -62,7 +62,10 @@ export const CUCUMBER = {
 };
 
 export const GHERKIN = {
-  whole: defineRoll({ ...WET, color: '#62782a', bumps: [[2, 13]], streaks: ['#a4a848', 120, 10, 0.7] }, [195, 66]),
+  whole: defineRoll(
+    { ...WET_MATERIAL, color: '#62782a', bumps: [[2, 13]], streaks: ['#a4a848', 120, 10, 0.7] },
+    [195, 66],
+  ),
   slice: defineRoundSlice(36, ['#c4c064', '#8e9a38', '#4a5c1a'], drawSeedFan(9, 18, 320, '#e8e2a4')),
 };
 
@@ -77,5 +80,5 @@ export const COURGETTE = {
     stains: [['#dca438', 40, 0.1, 0.5]],
     edge: ['#2c641a', 15, 1],
   }),
-  skewered: defineBlock({ ...WET, color: '#38701e', edge: ['#d8dc84', 9, 0.9] }, [36, 114], 28),
+  skewered: defineBlock({ ...WET_MATERIAL, color: '#38701e', edge: ['#d8dc84', 9, 0.9] }, [36, 114], 28),
 };

@@ -3,8 +3,8 @@ import type { Part } from '../../scene';
 import * as svg from '../../svg';
 import { defineCrumb } from '../generic/pieces';
 import { defineRoll } from '../generic/shapes';
-import { WET } from '../generic/surfaces';
-import { defineLeaf, LEAF } from '../herbs';
+import { WET_MATERIAL } from '../generic/surfaces';
+import { defineLeaf, LEAF_MATERIAL } from '../herbs';
 
 function createLettuceLeaf(random: Random): Part {
   const outline = svg.buildBlob(random, 100, 62, 0.16, 26);
@@ -14,11 +14,11 @@ function createLettuceLeaf(random: Random): Part {
   return {
     size: [232, 146],
     markup:
-      svg.fillRadial(outline, [0.1, '#c8e27c'], [1, pickItem(random, ['#5ca52a', '#7cbb36'])]) +
+      svg.fillGradient(outline, [0.1, '#c8e27c'], [1, pickItem(random, ['#5ca52a', '#7cbb36'])]) +
       svg.clipMarkup(outline, ribs),
     relief: ribs,
     material: {
-      ...LEAF,
+      ...LEAF_MATERIAL,
       gloss: 0.5,
       translucency: 0.9,
       reliefBlur: 2,
@@ -58,7 +58,7 @@ function createAsparagusSpear(random: Random): Part {
       scales,
     relief: scales,
     material: {
-      ...WET,
+      ...WET_MATERIAL,
       thickness: 16,
       bevel: 16,
       reliefDepth: -6,
@@ -77,7 +77,7 @@ function createOkra(random: Random): Part {
       svg.strokePath(ridges, '#a9b854', 3) +
       svg.fillPath('M-50 -20Q-64 -16 -66 -6H-76V6H-66Q-64 16 -50 20Z', '#a0a848'),
     relief: svg.strokePath(ridges, '#fff', 4),
-    material: { ...WET, thickness: 18, bevel: 18, reliefDepth: 2.5, warp: [3, 60] },
+    material: { ...WET_MATERIAL, thickness: 18, bevel: 18, reliefDepth: 2.5, warp: [3, 60] },
   };
 }
 
@@ -93,5 +93,5 @@ export const GREENS = {
   }),
   asparagus: createAsparagusSpear,
   okra: createOkra,
-  lemongrass: defineRoll({ ...WET, color: '#e2e29a', streaks: ['#8cac44', 160, 4, 0.9] }, [230, 26]),
+  lemongrass: defineRoll({ ...WET_MATERIAL, color: '#e2e29a', streaks: ['#8cac44', 160, 4, 0.9] }, [230, 26]),
 };

@@ -5,7 +5,7 @@ import * as svg from '../../svg';
 import { overrideMaterial } from '../generic/modifiers';
 import { defineGrain, defineStrip } from '../generic/pieces';
 import { defineBall, defineBlock, defineDisc } from '../generic/shapes';
-import { CRUSTS, defineFilling, WET } from '../generic/surfaces';
+import { CRUSTS, defineFilling, WET_MATERIAL } from '../generic/surfaces';
 
 function defineBean(colors: readonly string[], edgeColor: string): PartFactory {
   return (random) => ({
@@ -13,7 +13,7 @@ function defineBean(colors: readonly string[], edgeColor: string): PartFactory {
     markup:
       svg.fillPath('M-24 2C-26 -19 26 -19 24 2C23 17 8 13 0 11C-8 13 -23 17 -24 2Z', pickItem(random, colors)) +
       svg.strokePath('M-3 8H3', '#c8935a', 2, 0.7),
-    material: { ...WET, roughness: 0.2, thickness: 13, bevel: 13, warp: [1.2, 22], edge: [edgeColor, 6, 0.5] },
+    material: { ...WET_MATERIAL, roughness: 0.2, thickness: 13, bevel: 13, warp: [1.2, 22], edge: [edgeColor, 6, 0.5] },
   });
 }
 
@@ -33,7 +33,7 @@ export const BEANS = {
   green: defineStrip([120, 26], ['#5c9428', '#74a434'], { bevel: 13 }),
   flat: defineBlock(
     {
-      ...WET,
+      ...WET_MATERIAL,
       color: '#728c28',
       bumps: [[3.2, 30]],
       warp: [6, 90],

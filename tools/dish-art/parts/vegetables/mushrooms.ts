@@ -2,7 +2,7 @@ import { pickItem, type Random } from '../../math/random';
 import type { Part } from '../../scene';
 import * as svg from '../../svg';
 import { addStains } from '../generic/modifiers';
-import { WET } from '../generic/surfaces';
+import { WET_MATERIAL } from '../generic/surfaces';
 
 function createMushroomSlice(random: Random): Part {
   const half = `M40 -1C40 30 20 50 -4 46Q-16 40 -8 ${random(14, 18)}L-40 16Q-44 8 -42 -1Z`;
@@ -15,7 +15,7 @@ function createMushroomSlice(random: Random): Part {
       svg.mirrorMarkup(svg.strokePath('M38 0C38 29 19 48 -3 44', '#8a5426', 6)),
     relief: gills,
     material: {
-      ...WET,
+      ...WET_MATERIAL,
       gloss: 0.6,
       thickness: 8,
       bevel: 5,
@@ -39,7 +39,7 @@ function createPorciniSlice(random: Random): Part {
       svg.mirrorMarkup(svg.strokePath('M12 24L10 50', '#9a7630', 13)) +
       svg.strokePath(cap, '#642e10', 14),
     material: {
-      ...WET,
+      ...WET_MATERIAL,
       thickness: 11,
       bevel: 6,
       warp: [3, 36],

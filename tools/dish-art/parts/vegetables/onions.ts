@@ -4,7 +4,7 @@ import * as svg from '../../svg';
 import { addStains } from '../generic/modifiers';
 import { defineDice, defineRing, defineShred, defineStrip } from '../generic/pieces';
 import { defineBlock, defineDisc } from '../generic/shapes';
-import { WET } from '../generic/surfaces';
+import { WET_MATERIAL } from '../generic/surfaces';
 
 /** A small whole onion with its tip at the right. */
 function defineBulb(color: string, veinColor: string, gloss: number): PartFactory {
@@ -14,7 +14,7 @@ function defineBulb(color: string, veinColor: string, gloss: number): PartFactor
     size: [108, 74],
     markup: svg.fillPath(outline, color) + svg.strokePath(veins, veinColor, 1.6, 0.7),
     relief: svg.strokePath(veins, '#000', 2),
-    material: { ...WET, gloss, thickness: 30, bevel: 33, reliefDepth: 1, edge: [veinColor, 9, 0.8] },
+    material: { ...WET_MATERIAL, gloss, thickness: 30, bevel: 33, reliefDepth: 1, edge: [veinColor, 9, 0.8] },
   });
 }
 
@@ -44,7 +44,7 @@ export const RED_ONION = {
   dice: defineDice(19, ['#efd8e6', '#dcaed0'], '#8e2466'),
   ring: defineRing(42, 14, '#8e2466', '#ebcbe0'),
   arc: defineRing(48, 11, '#8e2466', '#f0d9ea', 0.32),
-  skewered: defineBlock({ ...WET, color: '#8a2c62', streaks: ['#ecd0dc', 5, 90, 0.8] }, [30, 100], 28),
+  skewered: defineBlock({ ...WET_MATERIAL, color: '#8a2c62', streaks: ['#ecd0dc', 5, 90, 0.8] }, [30, 100], 28),
 };
 
 export const SPRING_ONION = {
@@ -55,6 +55,6 @@ export const SPRING_ONION = {
 
 export const GARLIC = {
   clove: createGarlicClove,
-  slice: defineDisc({ ...WET, color: '#fbf0cc', edge: ['#d89838', 6, 0.8] }, [50, 34], 5),
+  slice: defineDisc({ ...WET_MATERIAL, color: '#fbf0cc', edge: ['#d89838', 6, 0.8] }, [50, 34], 5),
   dice: defineDice(15, ['#fdf6dc', '#f6e8bc']),
 };

@@ -7,7 +7,7 @@ import { definePool } from '../generic/coatings';
 import { addCut, addGrillMarks, overrideMaterial } from '../generic/modifiers';
 import { defineCrumb, defineDice, defineRing, defineStrip } from '../generic/pieces';
 import { createSolid, defineBlock, defineChunk, defineDisc } from '../generic/shapes';
-import { CRUSTS, defineFilling, MEATS, WET } from '../generic/surfaces';
+import { CRUSTS, defineFilling, MEATS, WET_MATERIAL } from '../generic/surfaces';
 import { MINCE } from '../meat/mince';
 import { SAUCES } from '../sauces';
 import { BEANS } from './legumes';
@@ -31,7 +31,7 @@ const ROASTED_PEPPER_SKINS = {
   green: defineRoastedSkin('#7c9c2a', '#b0b83e', '#2e1c08', 0.62),
 };
 
-/** A long sweet pepper, 380 by 140 units, with its stem at the left. `thickness` is 60 when stuffed, 18 when peeled. */
+/** A long sweet pepper, 380 by 140 units, with its stem at the left. */
 function definePepper({ color, ...material }: Surface, thickness: number): PartFactory {
   return (random) => {
     const tipY = random(-28, 28);
@@ -51,7 +51,7 @@ function definePepper({ color, ...material }: Surface, thickness: number): PartF
       markup: svg.fillPath(body, color) + drawStem('#5a7426'),
       relief: creases + drawStem('#fff'),
       material: {
-        ...WET,
+        ...WET_MATERIAL,
         translucency: 0.4,
         thickness,
         bevel: thickness * 1.1,
@@ -118,7 +118,7 @@ const CUT_BREADED_PEPPER: Assembly = {
 function createPepperShell(random: Random): Part {
   const outline = `M-140 -62C-90 -104 60 -88 130 -52Q178 ${random(-36, -22)} 158 0Q176 ${random(24, 40)} 124 56C50 90 -90 104 -140 62Q-160 0 -140 -62Z`;
   const skin: Surface = {
-    ...WET,
+    ...WET_MATERIAL,
     ...ROASTED_PEPPER_SKINS.red,
     stains: [
       ['#ea5a1a', 70, 0.2, 0.5],
@@ -185,7 +185,7 @@ function defineChili(color: string, stainColor: string, wrinkleDepth: number): P
       svg.fillPath('M-105 -19C-30 -32 50 20 150 -30C90 44 -30 34 -105 19Q-120 0 -105 -19Z', color) +
       svg.fillPath('M-100 -21Q-128 0 -100 21L-94 9L-99 0L-93 -9Z', '#476b20'),
     material: {
-      ...WET,
+      ...WET_MATERIAL,
       translucency: 0.3,
       thickness: 22,
       bevel: 22,
@@ -201,7 +201,7 @@ export const RED_PEPPER = {
   whole: definePepper({ color: '#d4220e' }, 56),
   dice: defineDice(24, ['#d22a14', '#c42010', '#e0401a']),
   strip: defineStrip([140, 24], ['#d22a14', '#c42010', '#e0401a']),
-  roastedStrip: defineDisc({ ...WET, ...ROASTED_PEPPER_SKINS.red }, [150, 56], 7, 0.25),
+  roastedStrip: defineDisc({ ...WET_MATERIAL, ...ROASTED_PEPPER_SKINS.red }, [150, 56], 7, 0.25),
   stewed: defineChunk(SAUCES.tomato, [52, 32]),
   skewered: defineBlock(ROASTED_PEPPER_SKINS.red, [36, 112], 28),
   peeled: createPeeledPepper,

@@ -14,7 +14,7 @@ const createPotatoChunk = defineChunk({ ...defineCream('#f7d67c', '#eab44c'), gl
 
 function createFry(random: Random): Part {
   const length = random(120, 200);
-  const tips = svg.repeatAround(2, svg.drawRectangle([length / 2 - 9, 0], [12, 17], '#b9661a', 4));
+  const tips = svg.repeatMarkupRadially(2, svg.drawRectangle([length / 2 - 9, 0], [12, 17], '#b9661a', 4));
   return {
     size: [length, 28],
     markup:

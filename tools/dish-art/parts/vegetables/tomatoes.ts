@@ -5,11 +5,12 @@ import * as svg from '../../svg';
 import { addStains, overrideMaterial } from '../generic/modifiers';
 import { defineDice } from '../generic/pieces';
 import { defineRoundSlice, drawSeedFan, halveSlice } from '../generic/slices';
-import { WET } from '../generic/surfaces';
+import { WET_MATERIAL } from '../generic/surfaces';
 
 function createWholeTomato(random: Random): Part {
-  const drawCalyx = (color: string): string => svg.repeatAround(6, svg.fillPath('M0 -5Q18 -8 36 3Q16 5 0 5Z', color));
-  const fruit = svg.fillRadial(
+  const drawCalyx = (color: string): string =>
+    svg.repeatMarkupRadially(6, svg.fillPath('M0 -5Q18 -8 36 3Q16 5 0 5Z', color));
+  const fruit = svg.fillGradient(
     svg.buildBlob(random, 74, 70, 0.03, 12),
     [0, '#f0611f'],
     [0.5, '#e42c14'],
@@ -19,7 +20,7 @@ function createWholeTomato(random: Random): Part {
     size: [154, 146],
     markup: fruit + drawCalyx('#417a22') + svg.drawCircle(ORIGIN, 4, '#a5b85a'),
     relief: drawCalyx('#fff'),
-    material: { ...WET, translucency: 0.4, thickness: 66, bevel: 68 },
+    material: { ...WET_MATERIAL, translucency: 0.4, thickness: 66, bevel: 68 },
     getHeight: (x, y) => 15 - 16 * Math.exp(-(x * x + y * y) / 600),
   };
 }
@@ -46,7 +47,7 @@ function createTomatoWedge(random: Random): Part {
     markup: svg.fillWithDetails(outline, '#ec4226', core + svg.blurMarkup(1.2, drawChambers('#bd2409')) + seeds + skin),
     relief: drawChambers('#333') + seeds,
     material: {
-      ...WET,
+      ...WET_MATERIAL,
       thickness: 16,
       bevel: 9,
       warp: [3, 40],
@@ -63,7 +64,10 @@ function createTomatoWedge(random: Random): Part {
 
 const TOMATO_CORE =
   svg.drawCircle(ORIGIN, 12, '#f87c56', 0.7) +
-  svg.repeatAround(5, svg.fillPath('M14 -4L31 -17Q47 0 31 17L14 4Z', '#bd2409') + drawSeedFan(4, 28, 40, '#f2ac3a'));
+  svg.repeatMarkupRadially(
+    5,
+    svg.fillPath('M14 -4L31 -17Q47 0 31 17L14 4Z', '#bd2409') + drawSeedFan(4, 28, 40, '#f2ac3a'),
+  );
 
 const createTomatoSlice = defineRoundSlice(76, ['#ee4a2a', '#e6361c', '#cf170c'], TOMATO_CORE);
 
