@@ -50,6 +50,7 @@ export const couplesMessages = {
     title: 'Плъзгайте до съвпадение',
     formatDeckSize: (dishCount: number): string =>
       dishCount === 0 ? 'Няма от какво да избирате' : `Избирате от ${dishMessages.formatDishCount(dishCount)}`,
+    mood: 'Настроение',
     anyMood: 'Всички',
     submit: 'Създай код',
     codeExpired: 'Кодът ти изтече, преди някой да го въведе. Създай нов.',

@@ -3,18 +3,19 @@ import { MOOD_KEYS, type MoodKey } from '@domain/dishes/mood';
 import { AppText } from '@presentation/components/app-text';
 import { Button } from '@presentation/components/button';
 import { Card } from '@presentation/components/card';
-import { Chip, ChipRow } from '@presentation/components/chip';
+import { Chip } from '@presentation/components/chip';
 import { ErrorText } from '@presentation/components/error-text';
 import { Notice } from '@presentation/components/notice';
 import { SubmitButton } from '@presentation/components/submit-button';
 import { useUserScope } from '@presentation/context/app-context';
+import { useIsNarrowScreen } from '@presentation/hooks/use-is-narrow-screen';
 import { useRelaxationAdvice } from '@presentation/hooks/use-relaxation-advice';
 import { useRequest } from '@presentation/hooks/use-request';
 import { describeError } from '@presentation/i18n/describe-error';
 import { messages } from '@presentation/i18n/messages';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DishPair } from './dish-pair';
 import { useAllowedDishIds } from './use-allowed-dish-ids';
 
@@ -26,6 +27,7 @@ interface CreateCardProps {
 export function CreateCard({ hasIllustration, onCreated }: CreateCardProps): ReactNode {
   const { couples } = useUserScope();
   const request = useRequest();
+  const isNarrowScreen = useIsNarrowScreen();
   const [moodFilter, setMoodFilter] = useState<MoodKey | null>(null);
   const dishIds = useAllowedDishIds(moodFilter);
   const texts = messages.couples.create;
@@ -38,7 +40,8 @@ export function CreateCard({ hasIllustration, onCreated }: CreateCardProps): Rea
 
   return (
     <Card>
-      {hasIllustration && dishIds.length > 0 && <DishPair dishIds={dishIds} />}
+      {/* On a small phone the illustration would push the Join card off screen. */}
+      {hasIllustration && !isNarrowScreen && dishIds.length > 0 && <DishPair dishIds={dishIds} />}
       <View>
         <AppText variant="subheading" role="heading" isCentered>
           {texts.title}
@@ -47,7 +50,7 @@ export function CreateCard({ hasIllustration, onCreated }: CreateCardProps): Rea
           {texts.formatDeckSize(dishIds.length)}
         </AppText>
       </View>
-      <ChipRow>
+      <View role="radiogroup" aria-label={texts.mood} style={styles.moods}>
         {[null, ...MOOD_KEYS].map((mood) => (
           <Chip
             key={mood ?? 'any'}
@@ -56,7 +59,7 @@ export function CreateCard({ hasIllustration, onCreated }: CreateCardProps): Rea
             onPress={() => setMoodFilter(mood)}
           />
         ))}
-      </ChipRow>
+      </View>
       <ErrorText text={request.error && describeError(request.error)} />
       {dishIds.length === 0 ? (
         <EmptyDeckNotice moodFilter={moodFilter} />
@@ -78,3 +81,7 @@ function EmptyDeckNotice({ moodFilter }: { readonly moodFilter: MoodKey | null }
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  moods: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 6 },
+});

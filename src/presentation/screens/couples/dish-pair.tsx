@@ -5,7 +5,7 @@ import { createStylesHook } from '@presentation/theme/use-colors';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-const IMAGE_SIZE = 112;
+const IMAGE_SIZE = 96;
 const BADGE_SIZE = 48;
 
 /** An illustration: the first and the last of `dishIds` as two tilted cards, joined by a heart. */
