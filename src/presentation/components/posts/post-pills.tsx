@@ -21,6 +21,6 @@ export function PostPills({ post, children }: PropsWithChildren<{ readonly post:
 }
 
 const styles = StyleSheet.create({
-  overlay: { justifyContent: 'space-between', padding: SPACING.gap, pointerEvents: 'none' },
+  overlay: { gap: SPACING.small, padding: SPACING.gap, pointerEvents: 'none' },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.small },
 });
