@@ -78,9 +78,11 @@ const useStyles = createStylesHook((colors) => ({
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
     backgroundColor: colors.page,
+    // In the dark theme the dimmed page has almost the sheet's colour.
+    boxShadow: `0 -1px 0 ${colors.divider}`,
   },
-  header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.small, paddingLeft: SPACING.gutter },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', padding: SPACING.small, paddingLeft: SPACING.gutter },
+  title: { flex: 1, paddingVertical: SPACING.small },
   section: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gap },
   footer: { paddingTop: SPACING.small },
 }));
