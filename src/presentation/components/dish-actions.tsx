@@ -10,9 +10,10 @@ interface DishActionsProps {
   readonly dish: Dish;
   /** The mood that the dish was chosen under, if any. */
   readonly mood: MoodKey | null;
+  readonly cookLogVariant: 'primary' | 'secondary';
 }
 
-export function DishActions({ dish, mood }: DishActionsProps): ReactNode {
+export function DishActions({ dish, mood, cookLogVariant }: DishActionsProps): ReactNode {
   return (
     <ButtonRow>
       <WhereNearbyButton dish={dish} />
@@ -21,7 +22,7 @@ export function DishActions({ dish, mood }: DishActionsProps): ReactNode {
         mood={mood}
         label={messages.dishes.cookedIt}
         icon="checkmark-circle-outline"
-        variant="secondary"
+        variant={cookLogVariant}
       />
     </ButtonRow>
   );

@@ -1,5 +1,5 @@
-import { getDish } from '@domain/dishes/get-dish';
 import { getDishRecipe } from '@domain/dishes/dish-recipe';
+import { getDish } from '@domain/dishes/get-dish';
 import { DishActions } from '@presentation/components/dish-actions';
 import { DishSummaryCard } from '@presentation/components/dish-summary-card';
 import { StackHeader } from '@presentation/components/headers';
@@ -25,7 +25,7 @@ export function RecipeScreen({ route }: StackScreenProps<'Recipe'>): ReactNode {
           <ShareRecipeButton dishName={dish.name} recipe={recipe} />
         </StackHeader>
       }
-      footer={<DishActions dish={dish} mood={mood} />}
+      footer={<DishActions dish={dish} mood={mood} cookLogVariant="primary" />}
     >
       <DishSummaryCard dish={dish} minCoverHeight={220} />
       <DietConflictNotice dish={dish} />

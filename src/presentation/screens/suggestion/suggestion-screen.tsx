@@ -53,7 +53,7 @@ export function SuggestionScreen({ navigation, route }: StackScreenProps<'Sugges
       }
       footer={
         <>
-          <DishActions dish={dish} mood={mood} />
+          <DishActions dish={dish} mood={mood} cookLogVariant="secondary" />
           <Button icon="shuffle" label={texts.another} onPress={showAnotherDish} />
         </>
       }
