@@ -46,6 +46,7 @@ export const journalMessages = {
   added: 'Записано в дневника',
   edited: 'Записът е запазен',
   deleted: 'Записът е изтрит',
+  loadFailed: 'Дневникът не се зареди',
   empty: {
     title: 'Още нищо не е сготвено',
     description: 'Натисни „Сготвих го“ на някое ястие и то ще се появи тук.',

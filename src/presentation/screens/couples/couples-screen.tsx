@@ -14,7 +14,7 @@ import { Lobby } from './lobby';
 
 export function CouplesScreen({ navigation, route }: TabScreenProps<'Couples'>): ReactNode {
   return (
-    <SignInGate tab="couples" icon="heart">
+    <SignInGate tab="couples" icon="heart-outline">
       <Page header={<TabHeader title={messages.common.tabs.couples} subtitle={messages.couples.subtitle} />}>
         <LoadGate>
           <Lobby
@@ -36,7 +36,7 @@ function LoadGate({ children }: PropsWithChildren): ReactNode {
   if (isLoaded) return children;
   if (!loadError) return <SkeletonList rowCount={2} rowHeight={220} />;
   return (
-    <StatusView icon="alert-circle" title={messages.couples.loadFailed} description={describeError(loadError)}>
+    <StatusView icon="alert-circle-outline" title={messages.couples.loadFailed} description={describeError(loadError)}>
       <Button label={messages.common.retry} onPress={() => void couples.load()} />
     </StatusView>
   );

@@ -26,18 +26,18 @@ function SummaryStatus({ session, partner }: DeckSummaryProps): ReactNode {
   if (session.endReason) {
     return (
       <StatusView
-        icon={session.endReason === 'timeout' ? 'time' : 'flag'}
+        icon={session.endReason === 'timeout' ? 'time-outline' : 'flag-outline'}
         title={texts.endedTitle}
         description={messages.couples.formatEnding(session.endReason, partner.name)}
       />
     );
   }
   if (!session.isInProgress) {
-    return <StatusView icon="restaurant" title={texts.decidedTitle} description={texts.decidedDescription} />;
+    return <StatusView icon="restaurant-outline" title={texts.decidedTitle} description={texts.decidedDescription} />;
   }
   return (
     <StatusView
-      icon="hourglass"
+      icon="hourglass-outline"
       title={texts.finishedTitle}
       description={session.decision ? texts.finishedWithMatchDescription : texts.finishedDescription}
     >
