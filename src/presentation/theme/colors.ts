@@ -49,3 +49,6 @@ export const MOOD_COLORS: Readonly<Record<MoodKey, string>> = {
   comfort: '#9A5410',
   bulgarian: '#A3212F',
 };
+
+/** The background of Match, the same in both themes. */
+export const MATCH_GRADIENT_COLORS = [LIGHT_COLORS.accent, '#781822'] as const;

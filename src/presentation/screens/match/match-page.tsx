@@ -1,4 +1,4 @@
-import { LIGHT_COLORS } from '@presentation/theme/colors';
+import { MATCH_GRADIENT_COLORS } from '@presentation/theme/colors';
 import { SPACING } from '@presentation/theme/measures';
 import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
@@ -7,16 +7,13 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** The same in both themes, like the mood colours. */
-const GRADIENT_COLORS = [LIGHT_COLORS.accent, '#781822'] as const;
-
 /** The counterpart of `Page` on a full-screen gradient. */
 export function MatchPage({ footer, children }: PropsWithChildren<{ readonly footer: ReactNode }>): ReactNode {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
     <LinearGradient
-      colors={GRADIENT_COLORS}
+      colors={MATCH_GRADIENT_COLORS}
       style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
       {isFocused && <StatusBar style="light" />}

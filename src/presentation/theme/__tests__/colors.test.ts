@@ -1,12 +1,12 @@
 import { blendOverWhite, computeContrastRatio } from '../__fixtures__/contrast';
-import { DARK_COLORS, LIGHT_COLORS, MOOD_COLORS, type ColorName } from '../colors';
+import { DARK_COLORS, LIGHT_COLORS, MATCH_GRADIENT_COLORS, MOOD_COLORS, type ColorName } from '../colors';
 
 const combineColors = (foregrounds: ColorName[], backgrounds: ColorName[]) =>
   foregrounds.flatMap((foreground) => backgrounds.map((background) => [foreground, background] as const));
 
 const TEXT_PAIRS = [
   ...combineColors(['text', 'mutedText', 'accent', 'danger', 'success'], ['page', 'card', 'accentTint']),
-  ...combineColors(['onAccent'], ['accent', 'danger']),
+  ...combineColors(['onAccent'], ['accent', 'danger', 'success']),
   // A toast.
   ...combineColors(['page', 'accentTint'], ['text']),
 ];
@@ -28,6 +28,10 @@ describe.each([
 
   it.each(Object.entries(MOOD_COLORS))('gives text on the %s tile a contrast of at least 4.5', (_mood, moodColor) => {
     expect(computeContrastRatio(colors.onMood, moodColor)).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it.each(MATCH_GRADIENT_COLORS)("gives text on Match's %s a contrast of at least 4.5", (gradientColor) => {
+    expect(computeContrastRatio(colors.onMood, gradientColor)).toBeGreaterThanOrEqual(4.5);
   });
 
   it('gives text on the scrim a contrast of at least 4.5 over a white image', () => {
