@@ -1,6 +1,6 @@
 import { SAMPLE_RECIPE } from '@domain/posts/__fixtures__/posts';
 import { fireEvent } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 import { getAdmin } from '../support/backend/admin';
 import { createTestPost, createTestSavedRecipe, createUniqueCity } from '../support/backend/test-posts';
 import { createTestUser } from '../support/backend/test-users';
@@ -69,16 +69,37 @@ describe('the Refresh button', () => {
   });
 });
 
-it("turns a post's photos with the Next button", async () => {
-  const user = await createTestUser();
-  const photos = ['a', 'b'].map((fileId) => ({ fileId, url: `dev-media://photos/${fileId}.jpg`, width: 8, height: 6 }));
-  await createTestPost({ authorId: user.userId, dishName: 'Мусака', photos });
-  const phone = await launchPhone({ user });
-  await openProfileList(phone, 'Моите публикации');
-  await phone.press('Мусака');
-  fireEvent(await phone.findByLabelText('Снимки'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+describe("the Next button of a post's photos", () => {
+  async function launchAtFirstPhoto() {
+    const user = await createTestUser();
+    const photos = ['a', 'b'].map((fileId) => ({
+      fileId,
+      url: `dev-media://photos/${fileId}.jpg`,
+      width: 8,
+      height: 6,
+    }));
+    await createTestPost({ authorId: user.userId, dishName: 'Мусака', photos });
+    const phone = await launchPhone({ user });
+    await openProfileList(phone, 'Моите публикации');
+    await phone.press('Мусака');
+    fireEvent(await phone.findByLabelText('Снимки'), 'layout', { nativeEvent: { layout: { width: 300 } } });
 
-  await phone.press('Следваща снимка');
+    return phone;
+  }
 
-  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ x: 300, animated: true });
+  it('scrolls to the next photo', async () => {
+    const phone = await launchAtFirstPhoto();
+
+    await phone.press('Следваща снимка');
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ x: 300, animated: true });
+  });
+
+  it('announces the number of that photo to a screen reader', async () => {
+    const phone = await launchAtFirstPhoto();
+
+    await phone.press('Следваща снимка');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('2 от 2');
+  });
 });

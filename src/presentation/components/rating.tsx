@@ -29,7 +29,7 @@ export function RatingField({ label, rating, onChange }: RatingFieldProps): Reac
   return (
     <View>
       <AppText variant="label">{label}</AppText>
-      <View role="radiogroup" style={styles.row}>
+      <View role="radiogroup" aria-label={label} style={styles.row}>
         {STAR_VALUES.map((value) => (
           <Touchable
             key={value}

@@ -6,7 +6,7 @@ import { PostPills } from '@presentation/components/posts/post-pills';
 import { messages } from '@presentation/i18n/messages';
 import { SPACING } from '@presentation/theme/measures';
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 const MIN_ASPECT_RATIO = 4 / 5;
@@ -28,6 +28,7 @@ export function PhotoCarousel({ post }: { readonly post: Post }): ReactNode {
 
   function showPhoto(index: number): void {
     scrollViewRef.current?.scrollTo({ x: index * width, animated: !isMotionReduced });
+    AccessibilityInfo.announceForAccessibility(texts.formatPhotoCounter(index + 1, photos.length));
   }
 
   return (
