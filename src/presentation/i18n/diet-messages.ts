@@ -25,7 +25,7 @@ export const dietMessages = {
   description: 'Важи за предложенията и за избора за двама. Остава само на този телефон.',
   disclaimer:
     'Режимите важат за нашите рецепти, а не за ястията в заведенията. При алергия винаги питай и чети етикетите.',
-  offer: { title: 'Нещо, което не ядеш?', hint: 'Кажи ни и ще го пропускаме', dismiss: 'Не сега' },
+  offer: { title: 'Не ядеш нещо?', hint: 'Кажи ни и ще го пропускаме', dismiss: 'Не сега' },
   emptyTitle: 'Нищо не пасва на настройките ти',
   changeSettings: 'Промени настройките',
   formatActiveDiet: (diet: DietKey): string => `Включен режим: ${options[diet].label}`,

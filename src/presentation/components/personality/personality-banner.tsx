@@ -55,7 +55,7 @@ function UnlockedBanner({ type }: { readonly type: PersonalityType }): ReactNode
   return (
     <Card style={[styles.card, styles.row, { backgroundColor: background }]}>
       <CrossStitch grid={motif} highlightColor={highlight} width={39} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, styles.wideTexts]}>
         <AppText variant="caption" color="onMood">
           {texts.label}
         </AppText>
@@ -89,5 +89,7 @@ function LockedBanner({ cookCount }: { readonly cookCount: number }): ReactNode 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.gap },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  texts: { flex: 1, marginRight: -SPACING.gap },
+  texts: { flex: 1 },
+  // The longest word of a type's name needs the gap before the chevron on a 320 pt screen.
+  wideTexts: { marginRight: -SPACING.gap },
 });
