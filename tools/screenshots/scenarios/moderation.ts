@@ -34,7 +34,7 @@ export async function runScenario({ openPhone }: ScenarioContext): Promise<void>
 
   const authorPhone = await openPhone();
   await authorPhone.signIn(author.address);
-  await startEdit(authorPhone);
+  await submitEditOffline(authorPhone);
 
   const moderatorPhone = await openPhone();
   await moderatorPhone.signIn(TEST_LOGINS.moderator.address);
@@ -104,12 +104,16 @@ async function captureQueue(phone: ScenarioPhone, postId: string): Promise<void>
   await phone.capture('moderation-suspended-users');
 }
 
-async function startEdit(phone: ScenarioPhone): Promise<void> {
+async function submitEditOffline(phone: ScenarioPhone): Promise<void> {
   await phone.openTab('Профил');
   await phone.press('Моите публикации');
   await phone.press(DISH_NAME);
   await phone.press('Редактирай публикацията');
   await phone.fill('Ястие', 'Пилешки сач');
+  await phone.page.context().setOffline(true);
+  await phone.press('Запази промените');
+  await phone.waitForText('Опитай пак');
+  await phone.page.context().setOffline(false);
 }
 
 /** The suspension arrives while the editor is open. */
