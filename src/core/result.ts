@@ -22,6 +22,10 @@ export function failWith(code: AppErrorCode, details: Omit<AppError, 'code'> = {
   return { ok: false, error: { code, ...details } };
 }
 
+export function hasErrorCode(result: Result<unknown>, code: AppErrorCode): boolean {
+  return !result.ok && result.error.code === code;
+}
+
 /** Runs `operation` and converts a rejection or an exception to a failure with `errorCode`. */
 export async function catchAsResult<T>(errorCode: AppErrorCode, operation: () => T | Promise<T>): Promise<Result<T>> {
   try {

@@ -1,5 +1,5 @@
 import { readStoredValue, writeStoredValue } from '@application/platform/stored-value';
-import { succeed, type Result } from '@core/result';
+import { hasErrorCode, succeed, type Result } from '@core/result';
 import { createTaskQueue } from '@core/task-queue';
 import { cookEntrySchema, type CookEntry } from '@domain/journal/cook-entry';
 import type { KeyValueStorage } from '@domain/platform/key-value-storage';
@@ -86,7 +86,7 @@ export function createJournalStorage(
     let outcome: Result = succeed();
     for (const [key, monthEntries] of groupByMonthKey(entries)) {
       const result = await updateMonth(key, monthEntries, resolveRecord);
-      if (isUnreadableMonth(result)) outcome = result;
+      if (hasErrorCode(result, 'storage_unreadable')) outcome = result;
       else if (!result.ok) return result;
     }
     return outcome;
@@ -107,10 +107,6 @@ export function createJournalStorage(
     loadRecords: () => runOperation(loadMonths),
     updateRecords: (entries, resolveRecord) => runOperation(() => updateMonths(entries, resolveRecord)),
   };
-}
-
-export function isUnreadableMonth(result: Result): boolean {
-  return !result.ok && result.error.code === 'storage_unreadable';
 }
 
 /** Uses the UTC month of `createdAt`, so neither an edit nor a new time zone moves an entry to another key. */

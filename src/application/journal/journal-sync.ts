@@ -1,13 +1,13 @@
 import { createPersistedStore } from '@application/platform/persisted-store';
 import type { ReadonlyStore } from '@application/platform/readonly-store';
 import type { UserContext } from '@application/platform/user-context';
-import { failWith, succeed, type Result } from '@core/result';
+import { failWith, hasErrorCode, succeed, type Result } from '@core/result';
 import type { CookEntry } from '@domain/journal/cook-entry';
 import { compareCursors, type JournalService, type PullCursor } from '@domain/journal/journal-service';
 import type { Clock } from '@domain/platform/device';
 import * as v from 'valibot';
 import { shallow } from 'zustand/vanilla/shallow';
-import { isUnreadableMonth, type JournalRecord, type JournalStorage } from './journal-storage';
+import type { JournalRecord, JournalStorage } from './journal-storage';
 
 /** A write can become visible after one with a later `syncedAt`, so a pull starts this far before its cursor. */
 export const PULL_OVERLAP_MS = 5_000;
@@ -57,7 +57,7 @@ export function createJournalSync(
     const pushResult = await journalService.pushEntry(entry);
     // Merging acknowledges only the version that was sent: an edit made meanwhile is newer and stays unsynced.
     if (pushResult.ok) return storeServerEntries([entry]);
-    if (!isRefusal(pushResult) || signal.aborted) return pushResult;
+    if (!hasErrorCode(pushResult, 'forbidden') || signal.aborted) return pushResult;
 
     const fetchResult = await journalService.fetchEntry(userId, entry.id);
     if (!fetchResult.ok) return fetchResult;
@@ -71,7 +71,7 @@ export function createJournalSync(
     for (const { entry } of journalStorage.getRecords().filter((record) => !record.isSynced)) {
       if (signal.aborted) return failWith('unauthenticated');
       const result = await pushEntry(entry);
-      if (isRefusal(result)) outcome = result;
+      if (hasErrorCode(result, 'forbidden')) outcome = result;
       else if (!result.ok) return result;
     }
     return outcome;
@@ -91,7 +91,7 @@ export function createJournalSync(
       const page = await journalService.fetchPage(userId, cursor);
       if (!page.ok) return page;
       const result = await storeServerEntries(page.value.entries);
-      if (isUnreadableMonth(result)) outcome = result;
+      if (hasErrorCode(result, 'storage_unreadable')) outcome = result;
       else if (!result.ok) return result;
 
       cursor = page.value.endCursor;
@@ -114,7 +114,7 @@ export function createJournalSync(
   async function exchangeEntries(): Promise<Result> {
     await checkpoint.hydration;
     const pushResult = await pushEntries();
-    if (!pushResult.ok && !isRefusal(pushResult)) return pushResult;
+    if (!pushResult.ok && !hasErrorCode(pushResult, 'forbidden')) return pushResult;
     const pullResult = await pullEntries();
     return pullResult.ok ? pushResult : pullResult;
   }
@@ -132,8 +132,4 @@ function mergeServerEntry(serverEntry: CookEntry, storedRecord: JournalRecord | 
 function getStartCursor({ cursor, overlapEndMs }: PullCheckpoint): PullCursor | null {
   if (cursor === null || overlapEndMs === null) return cursor;
   return { syncedAtMicros: cursor.syncedAtMicros - PULL_OVERLAP_MS * MICROS_PER_MS, entryId: null };
-}
-
-function isRefusal(result: Result): boolean {
-  return !result.ok && result.error.code === 'forbidden';
 }

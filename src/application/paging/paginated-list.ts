@@ -20,13 +20,12 @@ export interface PaginatedListState<Item> {
   readonly failure: { readonly page: PageKind; readonly error: AppError } | null;
 }
 
-/** Presents a list that loads whole in the shape of a paged one. */
-export function buildSinglePageState<Item>(
-  items: readonly Item[],
-  { isLoaded, refreshError }: { readonly isLoaded: boolean; readonly refreshError: AppError | null },
-): PaginatedListState<Item> {
-  return { items, isLoaded, pendingPage: null, failure: refreshError && { page: 'first', error: refreshError } };
-}
+export const INITIAL_LIST_STATE: PaginatedListState<never> = {
+  items: [],
+  isLoaded: false,
+  pendingPage: null,
+  failure: null,
+};
 
 export interface PaginatedList<Item> extends ReadonlyStore<PaginatedListState<Item>> {
   /** Loads the first page. The current items stay until it arrives, and after a failure. */
@@ -50,12 +49,7 @@ export function createPaginatedList<Item extends ListItem>(
   context: UserContext,
   { loadFirstPage, isItemExcluded = () => false }: PaginatedListOptions<Item>,
 ): PaginatedList<Item> {
-  const store = createStore<PaginatedListState<Item>>(() => ({
-    items: [],
-    isLoaded: false,
-    pendingPage: null,
-    failure: null,
-  }));
+  const store = createStore<PaginatedListState<Item>>(() => INITIAL_LIST_STATE);
   let loadNextPage: LoadPage<Item> | null = null;
   let currentRequest: { readonly missedUpdates: ItemsUpdate<Item>[] } | null = null;
 

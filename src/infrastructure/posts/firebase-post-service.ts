@@ -1,4 +1,4 @@
-import { failWith, succeed, type Result } from '@core/result';
+import { failWith, hasErrorCode, succeed, type Result } from '@core/result';
 import { loadAllPages } from '@domain/paging/page';
 import { buildAuthorSelector } from '@domain/posts/feed-filter';
 import { INITIAL_MODERATION_STATE, type Post } from '@domain/posts/post';
@@ -17,7 +17,7 @@ export function createFirebasePostService(client: FirebaseClient): PostService {
   async function getPost(postId: string): Promise<Result<Post | null>> {
     const result = await runRequest(async () => parsePost(await getDocFromServer(getReference(postId))));
     // The rules refuse to read another user's hidden post.
-    return !result.ok && result.error.code === 'forbidden' ? succeed(null) : result;
+    return hasErrorCode(result, 'forbidden') ? succeed(null) : result;
   }
 
   async function listFileIdsOfPost(postId: string): Promise<Result<string[]>> {

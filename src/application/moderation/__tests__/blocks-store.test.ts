@@ -74,7 +74,7 @@ it('brings the saved recipes back after an unblock', async () => {
   await blocks.unblockUser(SPAMMER.id);
   await flushPromises();
 
-  expect(savedRecipes.getState().savedPosts).toEqual([SPAM_POST]);
+  expect(savedRecipes.getState().items).toEqual([SPAM_POST]);
 });
 
 it('blocks nobody when the request fails', async () => {
@@ -82,7 +82,7 @@ it('blocks nobody when the request fails', async () => {
   blockService.blockUser.mockResolvedValue(failWith('offline'));
 
   expect(await blocks.blockUser(SPAMMER)).toEqual(failWith('offline'));
-  expect(blocks.getState().blockedUsers).toEqual([]);
+  expect(blocks.getState().items).toEqual([]);
 });
 
 it("answers post_not_found when the author's account was deleted meanwhile", async () => {

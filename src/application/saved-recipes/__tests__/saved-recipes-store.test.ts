@@ -17,14 +17,14 @@ it('has the whole posts, the last saved first, after an offline restart', async 
   const { device, launchStores } = await setUpSavedRecipes();
   device.networkMonitor.emit(false);
 
-  expect((await launchStores()).savedRecipes.getState().savedPosts).toEqual([STEW, SOUP]);
+  expect((await launchStores()).savedRecipes.getState().items).toEqual([STEW, SOUP]);
 });
 
 it('downloads at launch a recipe that was saved on another phone', async () => {
   const { savedPostIds, launchStores } = createPostEnvironment([SOUP]);
   savedPostIds.add(SOUP.id);
 
-  expect((await launchStores()).savedRecipes.getState().savedPosts).toEqual([SOUP]);
+  expect((await launchStores()).savedRecipes.getState().items).toEqual([SOUP]);
 });
 
 it('does not read the cached posts again at launch', async () => {
@@ -41,7 +41,7 @@ it('keeps the list when reading one post fails', async () => {
 
   await savedRecipes.refresh();
 
-  expect(savedRecipes.getState()).toMatchObject({ savedPosts: [STEW, SOUP], refreshError: { code: 'timeout' } });
+  expect(savedRecipes.getState()).toMatchObject({ items: [STEW, SOUP], failure: { error: { code: 'timeout' } } });
 });
 
 it('drops a post whose author removed the recipe', async () => {
@@ -50,7 +50,7 @@ it('drops a post whose author removed the recipe', async () => {
 
   await savedRecipes.refresh();
 
-  expect(savedRecipes.getState().savedPosts).toEqual([STEW]);
+  expect(savedRecipes.getState().items).toEqual([STEW]);
 });
 
 it('keeps a recipe whose removal failed', async () => {
@@ -58,7 +58,7 @@ it('keeps a recipe whose removal failed', async () => {
   savedRecipeService.removeRecipe.mockResolvedValueOnce(failWith('offline'));
 
   expect(await savedRecipes.removeRecipe(SOUP.id)).toEqual(failWith('offline'));
-  expect(savedRecipes.getState().savedPosts).toEqual([STEW, SOUP]);
+  expect(savedRecipes.getState().items).toEqual([STEW, SOUP]);
 });
 
 it('does not let a slow refresh bring back a removed recipe', async () => {
@@ -67,5 +67,5 @@ it('does not let a slow refresh bring back a removed recipe', async () => {
 
   await Promise.all([savedRecipes.refresh(), savedRecipes.removeRecipe(SOUP.id)]);
 
-  expect(savedRecipes.getState().savedPosts).toEqual([STEW]);
+  expect(savedRecipes.getState().items).toEqual([STEW]);
 });

@@ -1,4 +1,3 @@
-import { buildSinglePageState } from '@application/paging/paginated-list';
 import { StackHeader } from '@presentation/components/headers';
 import { USER_ROW_HEIGHT, UserRow } from '@presentation/components/moderation/user-row';
 import { Page } from '@presentation/components/page';
@@ -29,7 +28,7 @@ export function BlockedUsersScreen(): ReactNode {
       }
     >
       <RemoteList
-        state={buildSinglePageState(state.blockedUsers, state)}
+        state={state}
         renderItem={(user) => (
           // The key stops FlashList from passing a pending request on to another user's row.
           <UserRow

@@ -11,7 +11,7 @@ import { useStore } from 'zustand';
 
 export function SaveRecipeButton({ post }: { readonly post: Post }): ReactNode {
   const { savedRecipes } = useUserScope();
-  const isSaved = useStore(savedRecipes, (state) => state.savedPosts.some(({ id }) => id === post.id));
+  const isSaved = useStore(savedRecipes, (state) => state.items.some(({ id }) => id === post.id));
   const request = useRequest();
   const { showToast } = useToast();
   const texts = messages.posts.savedRecipes;

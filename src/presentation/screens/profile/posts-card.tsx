@@ -10,7 +10,7 @@ import { useStore } from 'zustand';
 
 export function PostsCard(): ReactNode {
   const navigation = useNavigation();
-  const recipeCount = useStore(useUserScope().savedRecipes, (state) => state.savedPosts.length);
+  const recipeCount = useStore(useUserScope().savedRecipes, (state) => state.items.length);
   const isModerator = useIsModerator();
   const { myPosts, savedRecipes } = messages.posts;
   const { blocking, queue } = messages.moderation;

@@ -1,4 +1,3 @@
-import { buildSinglePageState } from '@application/paging/paginated-list';
 import type { Post } from '@domain/posts/post';
 import { Button } from '@presentation/components/button';
 import { StackHeader } from '@presentation/components/headers';
@@ -22,7 +21,7 @@ export function SavedRecipesScreen({ navigation }: StackScreenProps<'SavedRecipe
   const { showUndoToast, showToastOnFailure } = useToast();
   // A row leaves the list before the server replies, and returns if the removal fails.
   const [pendingRemovalIds, setPendingRemovalIds] = useState<readonly string[]>([]);
-  const visiblePosts = state.savedPosts.filter((post) => !pendingRemovalIds.includes(post.id));
+  const visiblePosts = state.items.filter((post) => !pendingRemovalIds.includes(post.id));
   const texts = messages.posts.savedRecipes;
 
   useEffect(() => {
@@ -51,7 +50,7 @@ export function SavedRecipesScreen({ navigation }: StackScreenProps<'SavedRecipe
       }
     >
       <RemoteList
-        state={buildSinglePageState(visiblePosts, state)}
+        state={{ ...state, items: visiblePosts }}
         // The key stops FlashList from recycling a swiped-open row for another post.
         renderItem={(post) => <SavedRecipeRow key={post.id} post={post} onRemove={() => removeRecipe(post)} />}
         skeletonRowHeight={SKELETON_ROW_HEIGHT}
