@@ -41,6 +41,7 @@ export function deriveSessionView(record: SessionRecord): SessionView {
   const { session, userId, swipes } = record;
   const partner = getPartner(session, userId);
   const decision = deriveDecision(record);
+  const deck = buildDeck(session);
   return {
     id: session.id,
     code: session.code,
@@ -50,10 +51,10 @@ export function deriveSessionView(record: SessionRecord): SessionView {
     endReason: haveBothFinished(record) ? null : getSessionEndReason(session, userId, getServerTime(record)),
     partner: partner && {
       name: partner.name,
-      swipeCount: record.partnerPresence?.swipeCount ?? 0,
+      swipeCount: countPartnerSwipes(record, deck),
       isSilent: isPartnerSilent(record),
     },
-    deck: buildDeck(session),
+    deck,
     swipeCount: swipes.length,
     canUndoSkip: canUndoSkip(record),
     hasUserFinished: swipes.length === session.dishIds.length,
@@ -61,4 +62,10 @@ export function deriveSessionView(record: SessionRecord): SessionView {
     newDishIds: decision?.dishIds.filter((dishId) => !record.dismissedDishIds.includes(dishId)) ?? [],
     latestDecision: decision ?? getLatestDecision(record),
   };
+}
+
+/** A like arrives at once, while the count in a heartbeat can be a whole interval old. */
+function countPartnerSwipes({ userId, likes, partnerPresence }: SessionRecord, deck: readonly string[]): number {
+  const likedCardNumbers = likes.filter((like) => like.userId !== userId).map((like) => deck.indexOf(like.dishId) + 1);
+  return Math.max(partnerPresence?.swipeCount ?? 0, ...likedCardNumbers);
 }

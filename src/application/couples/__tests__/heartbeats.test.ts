@@ -49,6 +49,24 @@ describe('heartbeats', () => {
   });
 });
 
+describe("the partner's progress", () => {
+  it('includes their last like before the next heartbeat', async () => {
+    const { host, guest } = await createCouple();
+
+    await settleRequests(guest.swipeCards('skip', 'like'));
+
+    expect(host.getSession().partner?.swipeCount).toBe(2);
+  });
+
+  it("ignores the user's own likes", async () => {
+    const { host } = await createCouple();
+
+    await settleRequests(host.swipeCards('skip', 'like'));
+
+    expect(host.getSession().partner?.swipeCount).toBe(0);
+  });
+});
+
 describe('the partner', () => {
   it('is silent 60 seconds after their last heartbeat', async () => {
     const { host, guest } = await createCouple();

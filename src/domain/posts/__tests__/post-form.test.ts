@@ -43,6 +43,8 @@ it.each<[PostFormIssue, Partial<PostFormValues>]>([
   ['venue_too_long', { placeType: 'venue', venueName: 'я'.repeat(81) }],
   ['city_required', { city: { name: ' ', geoId: null } }],
   ['city_required', { city: { name: '\u200e', geoId: null } }],
+  ['city_ambiguous', { city: { name: 'Бяла', geoId: null } }],
+  ['city_ambiguous', { city: { name: ' gr. BQLA', geoId: null } }],
   ['city_too_long', { city: { name: 'я'.repeat(81), geoId: null } }],
   ['text_too_long', { text: 'я'.repeat(1001) }],
   ['ingredients_required', { steps: 'Посоли.' }],
