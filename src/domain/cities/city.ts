@@ -36,8 +36,13 @@ export function searchCities(query: string): City[] {
   return NAME_INDEX.search(normalizeCityName(query));
 }
 
+/** True when several towns fit the typed name and the user has chosen none of them. */
+export function isCityAmbiguous({ name, geoId }: CityInput): boolean {
+  return geoId === null && findTowns(name).length > 1;
+}
+
 export function isTownName(name: string): boolean {
-  return NAME_INDEX.findExactMatches(normalizeCityName(name)).length > 0;
+  return findTowns(name).length > 0;
 }
 
 /** A town that has no id and shares its name gets its province in the name, which then identifies it. */
@@ -56,6 +61,10 @@ export function resolveCity({ name, geoId }: CityInput): ResolvedCity {
   const [town, ...otherTowns] = towns;
   const city = town && otherTowns.every((other) => other.name === town.name) ? town.name : typedName;
   return { city, cityKey: city.toLowerCase(), cityGeoId: town && otherTowns.length === 0 ? town.geoId : null };
+}
+
+function findTowns(name: string): City[] {
+  return NAME_INDEX.findExactMatches(normalizeCityName(name));
 }
 
 function normalizeCityName(name: string): string {

@@ -1,6 +1,6 @@
 import { normalizeSingleLine } from '@core/single-line';
 import * as v from 'valibot';
-import { resolveCity } from '../cities/city';
+import { isCityAmbiguous, resolveCity } from '../cities/city';
 import { CUISINE_KEYS } from '../dishes/cuisine';
 import { MAX_SERVINGS, MIN_SERVINGS, type Recipe } from '../dishes/recipe';
 import * as limits from './post';
@@ -44,6 +44,7 @@ export type PostFormIssue =
   | 'venue_required'
   | 'venue_too_long'
   | 'city_required'
+  | 'city_ambiguous'
   | 'city_too_long'
   | 'text_too_long'
   | 'ingredients_required'
@@ -85,6 +86,7 @@ const fieldRulesSchema = v.object({
   venueName: singleLineSchema,
   city: v.pipe(
     fields.city,
+    checkRule((input) => !isCityAmbiguous(input), 'city_ambiguous'),
     v.transform((input) => resolveCity(input)),
     checkRule(({ cityKey }) => cityKey !== '', 'city_required'),
     checkRule(({ cityKey }) => cityKey.length <= limits.MAX_CITY_LENGTH, 'city_too_long'),

@@ -11,6 +11,7 @@ const issues: Readonly<Record<PostFormIssue, string>> = {
   venue_required: 'Напиши името на заведението.',
   venue_too_long: `Името на заведението може да е до ${limits.MAX_VENUE_NAME_LENGTH} знака.`,
   city_required: 'Напиши град или село.',
+  city_ambiguous: 'Има повече от един град с това име. Избери своя от списъка.',
   city_too_long: `Името на града може да е до ${limits.MAX_CITY_LENGTH} знака.`,
   text_too_long: `Съкрати текста до ${limits.MAX_POST_TEXT_LENGTH} знака.`,
   ingredients_required: 'Добави и продуктите на рецептата.',

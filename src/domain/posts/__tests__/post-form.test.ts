@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import cityRecords from '../../cities/cities.json';
+import { toCityInput } from '../../cities/city';
 import { buildFormValues, buildPost, SAMPLE_RECIPE } from '../__fixtures__/posts';
 import { postFormSchema, type PostFormIssue, type PostFormValues } from '../post-form';
 import { toFormValues, toPostContent } from '../post-form-mapping';
@@ -59,6 +61,14 @@ it.each<[PostFormIssue, Partial<PostFormValues>]>([
 
 it.each(['0', '101', '2.5', '1e1', '0x10', 'много'])('refuses %j servings', (servings) => {
   expect(listIssues({ ...RECIPE_VALUES, servings })).toEqual(['servings_out_of_range']);
+});
+
+it('accepts every suggested town', () => {
+  expect(cityRecords.flatMap((town) => listIssues({ city: toCityInput(town) }))).toEqual([]);
+});
+
+it('accepts a village that shares its name with two towns', () => {
+  expect(buildContent({ city: { name: 'село Бяла', geoId: null } }).city).toBe('с. Бяла');
 });
 
 it('reports a missing venue together with the other issues', () => {

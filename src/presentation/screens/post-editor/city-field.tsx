@@ -1,4 +1,4 @@
-import type { CityInput } from '@domain/cities/city';
+import { isCityAmbiguous, type CityInput } from '@domain/cities/city';
 import { CitySuggestions } from '@presentation/components/posts/city-suggestions';
 import { TextField } from '@presentation/components/text-field';
 import { messages } from '@presentation/i18n/messages';
@@ -42,7 +42,7 @@ export function CityField({ onFocusChange, onSuggestionsLayout }: CityFieldProps
         autoCorrect={false}
         returnKeyType="done"
       />
-      {areSuggestionsVisible && (
+      {(areSuggestionsVisible || isCityAmbiguous(value)) && (
         <View onLayout={onSuggestionsLayout}>
           <CitySuggestions query={value.name} onSelect={selectCity} />
         </View>
