@@ -1,4 +1,4 @@
-import { getDish } from '@domain/dishes/get-dish';
+import { getDish } from '@domain/dishes/catalogue/dishes';
 import type { CookEntry } from '@domain/journal/cook-entry';
 import { addDays, toLocalDate } from '@domain/platform/local-date';
 import { millisecondsInDay } from 'date-fns/constants';

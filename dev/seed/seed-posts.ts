@@ -1,6 +1,6 @@
 import { resolveCity } from '@domain/cities/city';
+import { getDish } from '@domain/dishes/catalogue/dishes';
 import { getDishRecipe } from '@domain/dishes/dish-recipe';
-import { getDish } from '@domain/dishes/get-dish';
 import { buildPhotoFileId } from '@domain/posts/media-store';
 import { INITIAL_MODERATION_STATE, type PostContent } from '@domain/posts/post';
 import { getSavedRecipeId } from '@domain/saved-recipes/saved-recipe';

@@ -1,6 +1,6 @@
 import { addDays, countDaysBetween, type LocalDate } from '@domain/platform/local-date';
+import { getDish } from './catalogue/dishes';
 import type { Dish } from './dish';
-import { getDish } from './get-dish';
 
 const HOLIDAY_NOTICE_DAY_COUNT = 3;
 /** From 1900 to 2099. */

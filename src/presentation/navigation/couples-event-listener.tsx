@@ -1,6 +1,6 @@
 import type { SessionView } from '@domain/couples/session-view';
+import { findDishes } from '@domain/dishes/catalogue/dishes';
 import { playSuccessHaptic } from '@presentation/adapters/haptics';
-import { findDishes } from '@presentation/components/find-dishes';
 import { useAppScope, useUserScope } from '@presentation/context/app-context';
 import { useSession } from '@presentation/hooks/use-session';
 import { useToast } from '@presentation/hooks/use-toast';

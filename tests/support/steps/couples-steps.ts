@@ -1,8 +1,7 @@
 import { openDishPreferencesStore } from '@application/dishes/dish-preferences-store';
 import { buildDeck } from '@domain/couples/deck';
-import { DISHES } from '@domain/dishes/catalogue/dishes';
+import { DISHES, getDish } from '@domain/dishes/catalogue/dishes';
 import type { DietKey } from '@domain/dishes/diet';
-import { getDish } from '@domain/dishes/get-dish';
 import { waitFor } from '@testing-library/react-native';
 import { Timestamp } from 'firebase-admin/firestore';
 import { getSessionCollection, queryLikes } from '../../../functions/src/couples/session-store';

@@ -1,5 +1,5 @@
+import { getDish } from '../catalogue/dishes';
 import { findRestrictiveSettings } from '../dish-preferences';
-import { getDish } from '../get-dish';
 
 it('names only the diet whose removal brings a dish back', () => {
   const settings = findRestrictiveSettings([getDish('tarator')], {

@@ -32,3 +32,15 @@ const DISHES_BY_ID: ReadonlyMap<string, Dish> = new Map(DISHES.map((dish) => [di
 export function findDish(dishId: string): Dish | null {
   return DISHES_BY_ID.get(dishId) ?? null;
 }
+
+/** Omits the unknown ids. */
+export function findDishes(dishIds: readonly string[]): Dish[] {
+  return dishIds.flatMap((dishId) => findDish(dishId) ?? []);
+}
+
+/** For ids that come from this app's own catalogue. A stored or received id needs `findDish`. */
+export function getDish(dishId: string): Dish {
+  const dish = findDish(dishId);
+  if (!dish) throw new RangeError(`dishId must be in the catalogue, received ${dishId}`);
+  return dish;
+}

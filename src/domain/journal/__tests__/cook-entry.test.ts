@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { getDish } from '../../dishes/get-dish';
+import { getDish } from '../../dishes/catalogue/dishes';
 import { buildCookDetails, buildCookEntry } from '../__fixtures__/cook-entries';
 import { createCookDetailsSchema, createTombstone, reviseEntry, selectInitialMood } from '../cook-entry';
 

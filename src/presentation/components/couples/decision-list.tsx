@@ -1,8 +1,8 @@
 import type { Decision } from '@domain/couples/decision';
+import { findDishes } from '@domain/dishes/catalogue/dishes';
 import { AppText } from '@presentation/components/app-text';
 import { Button } from '@presentation/components/button';
 import { DishRow } from '@presentation/components/dish-row';
-import { findDishes } from '@presentation/components/find-dishes';
 import { messages } from '@presentation/i18n/messages';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';

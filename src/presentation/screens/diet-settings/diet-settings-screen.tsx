@@ -1,8 +1,8 @@
+import { findDishes } from '@domain/dishes/catalogue/dishes';
 import { DIET_KEYS } from '@domain/dishes/diet';
 import { AppText } from '@presentation/components/app-text';
 import { Card } from '@presentation/components/card';
 import { DishRow } from '@presentation/components/dish-row';
-import { findDishes } from '@presentation/components/find-dishes';
 import { StackHeader } from '@presentation/components/headers';
 import { IconButton } from '@presentation/components/icon-button';
 import { Notice } from '@presentation/components/notice';

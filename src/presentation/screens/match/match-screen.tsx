@@ -1,8 +1,8 @@
+import { findDishes } from '@domain/dishes/catalogue/dishes';
 import { AppText } from '@presentation/components/app-text';
 import { Button } from '@presentation/components/button';
 import { ButtonRow } from '@presentation/components/button-row';
 import { CookLogButton } from '@presentation/components/cook-log/cook-log-button';
-import { findDishes } from '@presentation/components/find-dishes';
 import { WhereNearbyButton } from '@presentation/components/where-nearby-button';
 import { useUserScope } from '@presentation/context/app-context';
 import { useSession } from '@presentation/hooks/use-session';

@@ -1,5 +1,5 @@
+import { getDish } from '@domain/dishes/catalogue/dishes';
 import { getDishRecipe } from '@domain/dishes/dish-recipe';
-import { getDish } from '@domain/dishes/get-dish';
 import { DishActions } from '@presentation/components/dish-actions';
 import { DishSummaryCard } from '@presentation/components/dish-summary-card';
 import { StackHeader } from '@presentation/components/headers';

@@ -1,4 +1,4 @@
-import { getDish } from '@domain/dishes/get-dish';
+import { getDish } from '@domain/dishes/catalogue/dishes';
 import { LIGHT_COLORS } from '@presentation/theme/colors';
 import { renderAsync, screen } from '@testing-library/react-native';
 import { MatchPicker } from '../match-picker';
