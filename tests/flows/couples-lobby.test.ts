@@ -151,7 +151,7 @@ it('closes the keyboard of a host who is typing when the deck opens', async () =
 
 it('opens the lobby on Retry once the stored session is readable', async () => {
   const host = await launchPartner('Мира');
-  const storageKey = `${host.userId}/couples-session`;
+  const storageKey = `${host.userId}/couplesSession`;
   host.storage.values.set(storageKey, '{"version":2}');
   await host.restart();
   await host.openTab('За двама');

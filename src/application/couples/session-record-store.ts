@@ -21,7 +21,7 @@ export interface SessionRecordStore extends ReadonlyStore<SessionRecord | null> 
 
 export function createSessionRecordStore(storage: KeyValueStorage): SessionRecordStore {
   const store = createStore<SessionRecord | null>(() => null);
-  const storedRecord = createDurableValue({ storage, key: 'couples-session', schema: sessionRecordSchema });
+  const storedRecord = createDurableValue({ storage, key: 'couplesSession', schema: sessionRecordSchema });
   const enqueueTask = createTaskQueue();
   let lastStoredRecord: SessionRecord | null = null;
 

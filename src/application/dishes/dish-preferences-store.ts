@@ -20,7 +20,7 @@ export interface DishPreferencesStore extends ReadonlyStore<DishPreferences> {
 
 export async function openDishPreferencesStore(storage: KeyValueStorage): Promise<DishPreferencesStore> {
   const store = createPersistedStore<DishPreferences>(
-    { storage, key: 'dish-preferences', schema: dishPreferencesSchema },
+    { storage, key: 'dishPreferences', schema: dishPreferencesSchema },
     { diets: [], hiddenDishIds: [] },
   );
   await store.hydration;

@@ -92,15 +92,15 @@ async function restartWithStoredState(phone: ScenarioPhone, key: string, state: 
 
 async function captureStoredStates(phone: Partner): Promise<void> {
   const diets = ['vegetarian', 'no_gluten'];
-  await restartWithStoredState(phone, 'dish-preferences', { diets, hiddenDishIds: [] });
+  await restartWithStoredState(phone, 'dishPreferences', { diets, hiddenDishIds: [] });
   await phone.waitForText('Вегетарианско');
   await phone.capture('couples-lobby-diets');
-  await restartWithStoredState(phone, 'dish-preferences', { diets, hiddenDishIds: DISHES.map((dish) => dish.id) });
+  await restartWithStoredState(phone, 'dishPreferences', { diets, hiddenDishIds: DISHES.map((dish) => dish.id) });
   await phone.waitForText('Вегетарианско');
   await phone.capture('couples-lobby-empty-deck');
-  await restartWithStoredState(phone, 'dish-preferences', null);
+  await restartWithStoredState(phone, 'dishPreferences', null);
 
-  const sessionKey = `${phone.userId}/couples-session`;
+  const sessionKey = `${phone.userId}/couplesSession`;
   await restartWithStoredState(phone, sessionKey, {});
   await phone.waitForText('Изборът ви не се зареди');
   await phone.capture('couples-storage-unreadable');

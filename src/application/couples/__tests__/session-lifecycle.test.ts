@@ -92,11 +92,11 @@ it('does not listen to an ended session after a restart', async () => {
 
 it('reports an unreadable stored session and leaves it in place', async () => {
   const { host } = await createCouple();
-  host.storage.values.set('host/couples-session', '{"version":2}');
+  host.storage.values.set('host/couplesSession', '{"version":2}');
 
   await host.restart();
   await settleRequests();
 
   expect(host.getStore().getState().loadError).toEqual({ code: 'storage_unreadable' });
-  expect(host.storage.values.get('host/couples-session')).toBe('{"version":2}');
+  expect(host.storage.values.get('host/couplesSession')).toBe('{"version":2}');
 });
