@@ -98,6 +98,9 @@ async function captureEditor(phone: ScenarioPhone): Promise<void> {
   await phone.press('4 звезди', 'radio');
   await phone.press('В заведение', 'radio');
   await phone.fill('Заведение', 'Ресторант-градина „При старата воденица на дядо Либен край реката“');
+  await phone.fill('Град или село', 'bqla');
+  await phone.waitForText('Има повече от един град');
+  await phone.capture('post-editor-ambiguous-city');
   await phone.fill('Град или село', 'tarnovo');
   await phone.capture('post-editor-city');
   await phone.press('Велико Търново, обл. Велико Търново');
