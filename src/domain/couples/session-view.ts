@@ -51,7 +51,7 @@ export function deriveSessionView(record: SessionRecord): SessionView {
     endReason: haveBothFinished(record) ? null : getSessionEndReason(session, userId, getServerTime(record)),
     partner: partner && {
       name: partner.name,
-      swipeCount: countPartnerSwipes(record, deck),
+      swipeCount: countPartnerSwipes(record, deck, decision),
       isSilent: isPartnerSilent(record),
     },
     deck,
@@ -64,8 +64,12 @@ export function deriveSessionView(record: SessionRecord): SessionView {
   };
 }
 
-/** A like arrives at once, while the count in a heartbeat can be a whole interval old. */
-function countPartnerSwipes({ userId, likes, partnerPresence }: SessionRecord, deck: readonly string[]): number {
-  const likedCardNumbers = likes.filter((like) => like.userId !== userId).map((like) => deck.indexOf(like.dishId) + 1);
-  return Math.max(partnerPresence?.swipeCount ?? 0, ...likedCardNumbers);
+/** A match can be newer than the last heartbeat. Counting any other like would reveal the partner's choice. */
+function countPartnerSwipes(
+  { partnerPresence }: SessionRecord,
+  deck: readonly string[],
+  decision: Decision | null,
+): number {
+  const decidedCardNumbers = decision?.dishIds.map((dishId) => deck.indexOf(dishId) + 1) ?? [];
+  return Math.max(partnerPresence?.swipeCount ?? 0, ...decidedCardNumbers);
 }

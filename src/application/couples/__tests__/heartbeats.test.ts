@@ -50,18 +50,18 @@ describe('heartbeats', () => {
 });
 
 describe("the partner's progress", () => {
-  it('includes their last like before the next heartbeat', async () => {
+  it('includes a matched card before the next heartbeat', async () => {
     const { host, guest } = await createCouple();
 
-    await settleRequests(guest.swipeCards('skip', 'like'));
+    await settleRequests(Promise.all([host.swipeCards('skip', 'like'), guest.swipeCards('skip', 'like')]));
 
     expect(host.getSession().partner?.swipeCount).toBe(2);
   });
 
-  it("ignores the user's own likes", async () => {
-    const { host } = await createCouple();
+  it('does not reveal which card only the partner has liked', async () => {
+    const { host, guest } = await createCouple();
 
-    await settleRequests(host.swipeCards('skip', 'like'));
+    await settleRequests(guest.swipeCards('skip', 'like'));
 
     expect(host.getSession().partner?.swipeCount).toBe(0);
   });
