@@ -20,10 +20,15 @@ export function createServerMediaStore({ host, ports }: MediaServerAddress, read
 
   return {
     resolveUrl,
-    upload: ({ uri, ...photo }) =>
+    upload: ({ uri, ...photo }, signal) =>
       catchAsResult('upload_failed', async () => {
         const url = buildUploadedPhotoUrl(photo.fileId);
-        await sendRequest(url, { method: 'PUT', headers: { 'content-type': 'image/jpeg' }, body: await readFile(uri) });
+        await sendRequest(url, {
+          method: 'PUT',
+          headers: { 'content-type': 'image/jpeg' },
+          body: await readFile(uri),
+          signal: signal ?? null,
+        });
         return { ...photo, url };
       }),
     remove: (fileId) =>

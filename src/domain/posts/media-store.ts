@@ -12,8 +12,8 @@ export interface MediaFile {
 
 /** Holds the photos of published posts. docs/feed.md describes how to connect one. */
 export interface MediaStore {
-  /** Stores the file under its `fileId`, replacing an earlier upload. */
-  readonly upload: (file: MediaFile) => Promise<Result<PhotoRef>>;
+  /** Stores the file under its `fileId`, replacing an earlier upload. `signal` cancels the transfer. */
+  readonly upload: (file: MediaFile, signal?: AbortSignal) => Promise<Result<PhotoRef>>;
   /** Succeeds for a missing file too. */
   readonly remove: (fileId: string) => Promise<Result>;
   /** Maps a stored `PhotoRef.url` to the address to load. Only a store without a fixed host needs it. */
