@@ -10,6 +10,7 @@ import { browserNetworkMonitor } from './browser-network-monitor';
 import { createBrowserPhotoFiles, readBrowserFile } from './browser-photo-files';
 import { browserShareSheet } from './browser-share-sheet';
 import { captureBrowserView } from './capture-browser-view';
+import { emulateTouchPresses } from './emulate-touch';
 import { tabStorage } from './tab-storage';
 
 declare global {
@@ -21,6 +22,7 @@ declare global {
 
 /** Each browser tab is a separate device: sign-in and storage live in its sessionStorage. */
 export function createBrowserEnvironment(): DevEnvironment {
+  emulateTouchPresses();
   const backend = { host: window.location.hostname, ports: window.hapkaBackendPorts ?? DEV_PORTS };
   const mediaStore = createServerMediaStore(backend, readBrowserFile);
   return {

@@ -101,10 +101,7 @@ async function captureFirstEntry(phone: ScenarioPhone): Promise<void> {
 
 async function captureFullJournal(phone: ScenarioPhone): Promise<void> {
   await phone.capture('journal');
-  // A real click would focus the row, and the browser would scroll to its recycled element once the sheet closes.
-  const row = phone.page.getByRole('button', { name: /^Боб чорба, .*Джодженът/ });
-  await row.scrollIntoViewIfNeeded();
-  await row.dispatchEvent('click');
+  await phone.page.getByRole('button', { name: /^Боб чорба, .*Джодженът/ }).click();
   await phone.capture('cook-log-edit');
   await phone.press('Изтрий');
   await phone.waitForText('Записът е изтрит');
