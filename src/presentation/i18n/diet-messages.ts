@@ -7,7 +7,7 @@ const options: Readonly<Record<DietKey, { readonly label: string; readonly hint:
   no_pork: { label: 'Без свинско', hint: 'Включително бекон и кайма смес' },
   no_seafood: { label: 'Без риба и морски дарове', hint: 'Включително рибен сос' },
   no_dairy: { label: 'Без млечни', hint: 'Без мляко, сирена, сметана и масло' },
-  no_gluten: { label: 'Без глутен', hint: 'Без пшеница, ечемик и ръж' },
+  no_gluten: { label: 'Без глутен', hint: 'Без пшеница, ечемик, ръж и овес' },
 };
 
 const quoteDiet = (diet: DietKey): string => `„${options[diet].label}“`;
