@@ -2,7 +2,7 @@ import type { MoodKey } from '@domain/dishes/mood';
 import { MAX_NOTE_LENGTH, type CookDetails } from '@domain/journal/cook-entry';
 import { addDays, type LocalDate } from '@domain/platform/local-date';
 import { Chip } from '@presentation/components/chip';
-import { ChipGroup } from '@presentation/components/chip-group';
+import { ChipField } from '@presentation/components/chip-group';
 import { DishImage } from '@presentation/components/dish-image';
 import { ErrorText } from '@presentation/components/error-text';
 import { RatingField } from '@presentation/components/rating';
@@ -56,7 +56,7 @@ export function CookLogFields({ control, dishId, moods, maximumDate, noteHint }:
         multiline
       />
       {noteHint}
-      <ChipGroup label={texts.date}>
+      <ChipField label={texts.date}>
         {dateShortcuts.map(({ text, date }) => (
           <Chip key={text} text={text} isSelected={date === dateField.value} onPress={() => dateField.onChange(date)} />
         ))}
@@ -66,10 +66,10 @@ export function CookLogFields({ control, dishId, moods, maximumDate, noteHint }:
           maximumDate={maximumDate}
           onChange={dateField.onChange}
         />
-      </ChipGroup>
+      </ChipField>
       <ErrorText text={dateState.invalid ? texts.futureDate : null} />
       {moods.length > 1 && (
-        <ChipGroup label={texts.mood}>
+        <ChipField label={texts.mood}>
           {moods.map((mood) => (
             <Chip
               key={mood}
@@ -78,7 +78,7 @@ export function CookLogFields({ control, dishId, moods, maximumDate, noteHint }:
               onPress={() => moodField.onChange(mood)}
             />
           ))}
-        </ChipGroup>
+        </ChipField>
       )}
     </>
   );

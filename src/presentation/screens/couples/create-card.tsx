@@ -4,6 +4,7 @@ import { AppText } from '@presentation/components/app-text';
 import { Button } from '@presentation/components/button';
 import { Card } from '@presentation/components/card';
 import { Chip } from '@presentation/components/chip';
+import { ChipGroup } from '@presentation/components/chip-group';
 import { ErrorText } from '@presentation/components/error-text';
 import { Notice } from '@presentation/components/notice';
 import { SubmitButton } from '@presentation/components/submit-button';
@@ -15,7 +16,7 @@ import { describeError } from '@presentation/i18n/describe-error';
 import { messages } from '@presentation/i18n/messages';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { DishPair } from './dish-pair';
 import { useAllowedDishIds } from './use-allowed-dish-ids';
 
@@ -50,7 +51,7 @@ export function CreateCard({ hasIllustration, onCreated }: CreateCardProps): Rea
           {texts.formatDeckSize(dishIds.length)}
         </AppText>
       </View>
-      <View role="radiogroup" aria-label={texts.mood} style={styles.moods}>
+      <ChipGroup label={texts.mood} isCentered>
         {[null, ...MOOD_KEYS].map((mood) => (
           <Chip
             key={mood ?? 'any'}
@@ -59,7 +60,7 @@ export function CreateCard({ hasIllustration, onCreated }: CreateCardProps): Rea
             onPress={() => setMoodFilter(mood)}
           />
         ))}
-      </View>
+      </ChipGroup>
       <ErrorText text={request.error && describeError(request.error)} />
       {dishIds.length === 0 ? (
         <EmptyDeckNotice moodFilter={moodFilter} />
@@ -81,7 +82,3 @@ function EmptyDeckNotice({ moodFilter }: { readonly moodFilter: MoodKey | null }
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  moods: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 6 },
-});

@@ -1,7 +1,7 @@
 import { CUISINE_KEYS } from '@domain/dishes/cuisine';
 import { MAX_VENUE_NAME_LENGTH } from '@domain/posts/post';
 import { Chip } from '@presentation/components/chip';
-import { ChipGroup } from '@presentation/components/chip-group';
+import { ChipField } from '@presentation/components/chip-group';
 import { ErrorText } from '@presentation/components/error-text';
 import { RatingField } from '@presentation/components/rating';
 import { messages } from '@presentation/i18n/messages';
@@ -76,10 +76,10 @@ function OptionChips<Option extends string>({
   onChange,
 }: OptionChipsProps<Option>): ReactNode {
   return (
-    <ChipGroup label={label}>
+    <ChipField label={label}>
       {options.map((option) => (
         <Chip key={option} text={optionTexts[option]} isSelected={option === value} onPress={() => onChange(option)} />
       ))}
-    </ChipGroup>
+    </ChipField>
   );
 }
