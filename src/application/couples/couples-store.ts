@@ -33,7 +33,7 @@ interface CouplesState {
 
 export interface CouplesStore extends ReadonlyStore<CouplesState> {
   /** Runs at creation. Call it again after a `loadError`. */
-  readonly load: () => Promise<void>;
+  readonly loadSession: () => Promise<void>;
   readonly createSession: (moodFilter: MoodKey | null, dishIds: readonly string[]) => Promise<Result>;
   readonly joinSession: (code: string, dishIds: readonly string[]) => Promise<Result>;
   readonly leaveSession: (sessionId: string) => Promise<Result>;
@@ -73,8 +73,8 @@ export function createCouplesStore(context: UserContext, ports: CouplesPorts): C
     });
   }
 
-  async function load(): Promise<void> {
-    const result = await recordStore.load();
+  async function loadSession(): Promise<void> {
+    const result = await recordStore.loadRecord();
     store.setState({ isLoaded: result.ok, loadError: result.ok ? null : result.error });
   }
 
@@ -118,11 +118,11 @@ export function createCouplesStore(context: UserContext, ports: CouplesPorts): C
     if (record && isRecordLive(record) && !signal.aborted) startSync(record.session.id);
   });
   runOnAbort(signal, () => stopSync?.());
-  void load();
+  void loadSession();
 
   return {
     ...store,
-    load,
+    loadSession,
     createSession,
     joinSession,
     leaveSession,

@@ -11,7 +11,7 @@ type UpdateRecord = (record: SessionRecord) => SessionRecord;
 
 /** Holds the stored record. An update for a replaced `sessionId` does nothing. */
 export interface SessionRecordStore extends ReadonlyStore<SessionRecord | null> {
-  readonly load: () => Promise<Result<unknown>>;
+  readonly loadRecord: () => Promise<Result<unknown>>;
   readonly replace: (createRecord: (previousRecord: SessionRecord | null) => SessionRecord) => Promise<void>;
   /** Takes effect at once, even if storage is slow or fails. For changes that the server can repeat. */
   readonly update: (sessionId: string, updateRecord: UpdateRecord) => Promise<void>;
@@ -34,7 +34,7 @@ export function createSessionRecordStore(storage: KeyValueStorage): SessionRecor
 
   return {
     ...store,
-    load: () =>
+    loadRecord: () =>
       enqueueTask(async () => {
         const result = await storedRecord.read();
         if (result.ok) store.setState(result.value, true);

@@ -13,7 +13,7 @@ export interface BlocksPorts {
 
 /** The blocked authors, the most recent first. It passes their ids to `posts`, which removes them from every list. */
 export interface BlocksStore extends ReadonlyStore<PaginatedListState<UserSummary>> {
-  readonly refresh: () => Promise<void>;
+  readonly refreshItems: () => Promise<void>;
   readonly blockUser: (user: UserSummary) => Promise<Result>;
   readonly unblockUser: (blockedUserId: string) => Promise<Result>;
 }
@@ -22,7 +22,7 @@ export function createBlocksStore(context: UserContext, { blockService }: Blocks
   const { userId } = context;
   const list = createCachedList(context, { storageKey: 'blocks', itemSchema: userSummarySchema });
 
-  function refresh(): Promise<void> {
+  function refreshItems(): Promise<void> {
     return list.refreshItems(() => blockService.listBlockedUsers(userId));
   }
 
@@ -33,11 +33,11 @@ export function createBlocksStore(context: UserContext, { blockService }: Blocks
   }
 
   list.subscribe(({ items }) => posts.setBlockedAuthorIds(items.map(({ id }) => id)));
-  subscribeToSyncTriggers(context, () => void refresh());
+  subscribeToSyncTriggers(context, () => void refreshItems());
 
   return {
     ...list,
-    refresh,
+    refreshItems,
     blockUser,
     unblockUser: (blockedUserId) =>
       list.removeItem(blockedUserId, () => blockService.unblockUser(userId, blockedUserId)),

@@ -29,11 +29,11 @@ export const INITIAL_LIST_STATE: PaginatedListState<never> = {
 
 export interface PaginatedList<Item> extends ReadonlyStore<PaginatedListState<Item>> {
   /** Loads the first page. The current items stay until it arrives, and after a failure. */
-  readonly refresh: () => Promise<void>;
+  readonly refreshItems: () => Promise<void>;
   /** Does nothing during another request and after the last page. */
   readonly loadMore: () => Promise<void>;
   /** Starts over after the query has changed, showing `placeholderItems` until the first page arrives. */
-  readonly reset: (placeholderItems: readonly Item[]) => Promise<void>;
+  readonly resetItems: (placeholderItems: readonly Item[]) => Promise<void>;
   /** `update` must be idempotent: it is applied again to a page that was already requested. */
   readonly updateItems: (update: ItemsUpdate<Item>) => void;
 }
@@ -79,7 +79,7 @@ export function createPaginatedList<Item extends ListItem>(
     store.setState({ items, isLoaded: true, pendingPage: null, failure: null });
   }
 
-  function refresh(): Promise<void> {
+  function refreshItems(): Promise<void> {
     return requestPage('first', loadFirstPage);
   }
 
@@ -87,23 +87,23 @@ export function createPaginatedList<Item extends ListItem>(
     if (loadNextPage && !currentRequest) await requestPage('next', loadNextPage);
   }
 
-  function reset(placeholderItems: readonly Item[]): Promise<void> {
+  function resetItems(placeholderItems: readonly Item[]): Promise<void> {
     loadNextPage = null;
     store.setState({ items: placeholderItems.filter((item) => !isItemExcluded(item)), isLoaded: false, failure: null });
-    return refresh();
+    return refreshItems();
   }
 
   function updateItems(update: ItemsUpdate<Item>): void {
     currentRequest?.missedUpdates.push(update);
     store.setState(({ items }) => ({ items: update(items, loadNextPage !== null) }));
     // A list that has lost every loaded item is not empty while the server has more.
-    if (store.getState().items.length === 0 && loadNextPage) void reset([]);
+    if (store.getState().items.length === 0 && loadNextPage) void resetItems([]);
   }
 
   subscribeToSyncTriggers(context, () => {
     const { failure } = store.getState();
-    if (failure) void (failure.page === 'first' ? refresh() : loadMore());
+    if (failure) void (failure.page === 'first' ? refreshItems() : loadMore());
   });
 
-  return { ...store, refresh, loadMore, reset, updateItems };
+  return { ...store, refreshItems, loadMore, resetItems, updateItems };
 }

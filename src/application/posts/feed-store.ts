@@ -50,7 +50,7 @@ export function createFeedStore(context: UserContext, dependencies: PostListDepe
   async function loadPosts(filterChanges: Partial<FeedFilter> = {}): Promise<void> {
     await cache.hydration;
     filter.setState(filterChanges);
-    await list.reset(getCachedPosts());
+    await list.resetItems(getCachedPosts());
   }
 
   async function updateCache(updatePage: (page: readonly Post[]) => readonly Post[]): Promise<void> {

@@ -32,7 +32,7 @@ export function createPostList(
   );
   posts.subscribeToBlocks(() => list.updateItems((items) => items.filter((post) => !posts.isPostExcluded(post))));
   posts.subscribeToUnblocks(() => {
-    if (list.getState().isLoaded) void list.refresh();
+    if (list.getState().isLoaded) void list.refreshItems();
   });
 
   return list;

@@ -19,7 +19,7 @@ interface SavedRecipesDependencies {
 /** Holds whole posts, so that they open offline. The most recently saved is first. */
 export interface SavedRecipesStore extends ReadonlyStore<PaginatedListState<Post>> {
   /** Reads the links and every saved post again. */
-  readonly refresh: () => Promise<void>;
+  readonly refreshItems: () => Promise<void>;
   readonly saveRecipe: (post: Post) => Promise<Result>;
   readonly removeRecipe: (postId: string) => Promise<Result>;
 }
@@ -69,7 +69,7 @@ export function createSavedRecipesStore(
 
   return {
     ...list,
-    refresh: () => list.refreshItems(() => fetchSavedPosts([])),
+    refreshItems: () => list.refreshItems(() => fetchSavedPosts([])),
     saveRecipe,
     removeRecipe: (postId) => list.removeItem(postId, () => savedRecipeService.removeRecipe(userId, postId)),
   };

@@ -30,8 +30,8 @@ export type PostFormValues = v.InferOutput<typeof postFormValuesSchema>;
 
 export function areFormValuesEqual(first: PostFormValues, second: PostFormValues): boolean {
   // Parsing puts the keys in one order.
-  const serialize = (values: PostFormValues): string => JSON.stringify(v.parse(postFormValuesSchema, values));
-  return serialize(first) === serialize(second);
+  const serializeValues = (values: PostFormValues): string => JSON.stringify(v.parse(postFormValuesSchema, values));
+  return serializeValues(first) === serializeValues(second);
 }
 
 /** The messages of `postFormSchema`. The presentation layer maps each to text. */

@@ -29,7 +29,7 @@ it('loads the next page when a block removes every loaded post', async () => {
   const { blocks, feed, postService } = await setUpStores();
   const loadNextPage = async () => succeed({ items: [OTHER_POST], loadNextPage: null });
   postService.listPosts.mockResolvedValue(succeed({ items: [SPAM_POST], loadNextPage }));
-  await feed.list.refresh();
+  await feed.list.refreshItems();
 
   await blocks.blockUser(SPAMMER);
   await flushPromises();

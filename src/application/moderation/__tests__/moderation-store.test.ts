@@ -8,7 +8,7 @@ const POST = buildPost({ authorId: 'author', reportCount: 1 });
 async function setUpLoadedQueue() {
   const environment = createModerationEnvironment([POST]);
   const stores = await environment.launchStores();
-  await stores.moderation.reportedPosts.refresh();
+  await stores.moderation.reportedPosts.refreshItems();
 
   async function hidePost() {
     environment.serverPosts.set(POST.id, { ...POST, status: 'hidden', hiddenReason: 'moderator' });

@@ -13,7 +13,7 @@ function setUpList(excludedIds: string[] = []) {
     loadFirstPage: loadPage,
     isItemExcluded: ({ id }) => excludedIds.includes(id),
   });
-  void list.refresh();
+  void list.refreshItems();
   return {
     device,
     list,
@@ -63,7 +63,7 @@ it('ignores a next page that arrives after a refresh', async () => {
   const { list, sendPage, getIds } = setUpList();
   await sendPage(0, ['a']);
   void list.loadMore();
-  void list.refresh();
+  void list.refreshItems();
 
   await sendPage(2, ['new']);
   await sendPage(1, ['b']);
@@ -75,7 +75,7 @@ it('keeps its items when a refresh fails', async () => {
   const { list, sendPage, sendTimeout } = setUpList();
   await sendPage(0, ['a']);
 
-  void list.refresh();
+  void list.refreshItems();
   await sendTimeout(1);
 
   expect(list.getState()).toMatchObject({ items: [{ id: 'a' }], failure: { page: 'first' }, pendingPage: null });

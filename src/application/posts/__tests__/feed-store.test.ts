@@ -87,7 +87,7 @@ it('drops an edited post that no longer matches the filter', async () => {
 it('does not insert a changed post that belongs to a later page', async () => {
   const { feed, posts, postService } = await setUpLoadedFeed();
   postService.listPosts.mockResolvedValueOnce(succeed({ items: [PIZZA], loadNextPage: jest.fn() }));
-  await feed.list.refresh();
+  await feed.list.refreshItems();
 
   await posts.refreshPost(SUSHI.id);
 

@@ -39,7 +39,7 @@ it('keeps the list when reading one post fails', async () => {
   const { savedRecipes, postService } = await setUpSavedRecipes();
   postService.getPost.mockResolvedValueOnce(failWith('timeout'));
 
-  await savedRecipes.refresh();
+  await savedRecipes.refreshItems();
 
   expect(savedRecipes.getState()).toMatchObject({ items: [STEW, SOUP], failure: { error: { code: 'timeout' } } });
 });
@@ -48,7 +48,7 @@ it('drops a post whose author removed the recipe', async () => {
   const { savedRecipes, serverPosts } = await setUpSavedRecipes();
   serverPosts.set(SOUP.id, { ...SOUP, recipe: null });
 
-  await savedRecipes.refresh();
+  await savedRecipes.refreshItems();
 
   expect(savedRecipes.getState().items).toEqual([STEW]);
 });
@@ -65,7 +65,7 @@ it('does not let a slow refresh bring back a removed recipe', async () => {
   const { savedRecipes, savedRecipeService } = await setUpSavedRecipes();
   savedRecipeService.listSavedPostIds.mockImplementationOnce(() => flushPromises(succeed([STEW.id, SOUP.id])));
 
-  await Promise.all([savedRecipes.refresh(), savedRecipes.removeRecipe(SOUP.id)]);
+  await Promise.all([savedRecipes.refreshItems(), savedRecipes.removeRecipe(SOUP.id)]);
 
   expect(savedRecipes.getState().items).toEqual([STEW]);
 });

@@ -27,7 +27,7 @@ export function PostList({ list, emptyView }: PostListProps): ReactNode {
       skeletonRowHeight={SKELETON_CARD_HEIGHT}
       header={<DraftRows />}
       emptyView={emptyView}
-      onRefresh={list.refresh}
+      onRefresh={list.refreshItems}
       onLoadMore={list.loadMore}
     />
   );

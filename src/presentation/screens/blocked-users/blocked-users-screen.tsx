@@ -15,7 +15,7 @@ export function BlockedUsersScreen(): ReactNode {
   const texts = messages.moderation.blocking;
 
   useEffect(() => {
-    void blocks.refresh();
+    void blocks.refreshItems();
   }, [blocks]);
 
   return (
@@ -23,7 +23,7 @@ export function BlockedUsersScreen(): ReactNode {
       isScrollable={false}
       header={
         <StackHeader title={texts.listTitle}>
-          <RefreshButton onRefresh={blocks.refresh} />
+          <RefreshButton onRefresh={blocks.refreshItems} />
         </StackHeader>
       }
     >
@@ -40,7 +40,7 @@ export function BlockedUsersScreen(): ReactNode {
           />
         )}
         skeletonRowHeight={USER_ROW_HEIGHT}
-        onRefresh={blocks.refresh}
+        onRefresh={blocks.refreshItems}
         emptyView={<StatusView icon="people-outline" title={texts.emptyTitle} description={texts.emptyDescription} />}
       />
     </Page>

@@ -37,7 +37,7 @@ function LoadGate({ children }: PropsWithChildren): ReactNode {
   if (!loadError) return <SkeletonList rowCount={2} rowHeight={220} />;
   return (
     <StatusView icon="alert-circle-outline" title={messages.couples.loadFailed} description={describeError(loadError)}>
-      <Button label={messages.common.retry} onPress={() => void couples.load()} />
+      <Button label={messages.common.retry} onPress={() => void couples.loadSession()} />
     </StatusView>
   );
 }

@@ -65,7 +65,7 @@ function Feed(): ReactNode {
       isScrollable={false}
       header={
         <TabHeader title={messages.common.tabs.feed}>
-          <RefreshButton onRefresh={feed.list.refresh} />
+          <RefreshButton onRefresh={feed.list.refreshItems} />
           <NewPostButton variant="primary" />
         </TabHeader>
       }

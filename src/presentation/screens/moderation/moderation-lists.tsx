@@ -21,7 +21,7 @@ export function ModeratedPostList({ listName }: { readonly listName: 'reportedPo
       renderItem={(post) => <ModeratedPostCard key={post.id} post={post} />}
       skeletonRowHeight={SKELETON_CARD_HEIGHT}
       emptyView={<StatusView icon="shield-checkmark-outline" {...messages.moderation.queue.emptyStates[listName]} />}
-      onRefresh={list.refresh}
+      onRefresh={list.refreshItems}
       onLoadMore={list.loadMore}
     />
   );
@@ -45,7 +45,7 @@ export function SuspendedUserList(): ReactNode {
       )}
       skeletonRowHeight={USER_ROW_HEIGHT}
       emptyView={<StatusView icon="people-outline" {...texts.emptyStates.suspendedUsers} />}
-      onRefresh={suspendedUsers.refresh}
+      onRefresh={suspendedUsers.refreshItems}
       onLoadMore={suspendedUsers.loadMore}
     />
   );
@@ -54,7 +54,7 @@ export function SuspendedUserList(): ReactNode {
 /** Refreshes `list` on mount, because a decision in one list adds an item to another. */
 function useRefreshedList<Item>(list: PaginatedList<Item>): PaginatedListState<Item> {
   useEffect(() => {
-    void list.refresh();
+    void list.refreshItems();
   }, [list]);
   return useStore(list);
 }

@@ -31,7 +31,7 @@ export function ModerationScreen(): ReactNode {
       isScrollable={false}
       header={
         <StackHeader title={texts.title}>
-          <RefreshButton onRefresh={moderation[listName].refresh} />
+          <RefreshButton onRefresh={moderation[listName].refreshItems} />
         </StackHeader>
       }
     >

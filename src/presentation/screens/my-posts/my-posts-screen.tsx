@@ -15,7 +15,7 @@ export function MyPostsScreen({ navigation }: StackScreenProps<'MyPosts'>): Reac
   const texts = messages.posts.myPosts;
 
   useEffect(() => {
-    void myPosts.refresh();
+    void myPosts.refreshItems();
   }, [myPosts]);
 
   return (
@@ -23,7 +23,7 @@ export function MyPostsScreen({ navigation }: StackScreenProps<'MyPosts'>): Reac
       isScrollable={false}
       header={
         <StackHeader title={texts.title}>
-          <RefreshButton onRefresh={myPosts.refresh} />
+          <RefreshButton onRefresh={myPosts.refreshItems} />
           <NewPostButton variant="plain" />
         </StackHeader>
       }

@@ -25,7 +25,7 @@ export function SavedRecipesScreen({ navigation }: StackScreenProps<'SavedRecipe
   const texts = messages.posts.savedRecipes;
 
   useEffect(() => {
-    void savedRecipes.refresh();
+    void savedRecipes.refreshItems();
   }, [savedRecipes]);
 
   async function removeRecipe(post: Post): Promise<void> {
@@ -45,7 +45,7 @@ export function SavedRecipesScreen({ navigation }: StackScreenProps<'SavedRecipe
       isScrollable={false}
       header={
         <StackHeader title={texts.title}>
-          <RefreshButton onRefresh={savedRecipes.refresh} />
+          <RefreshButton onRefresh={savedRecipes.refreshItems} />
         </StackHeader>
       }
     >
@@ -54,7 +54,7 @@ export function SavedRecipesScreen({ navigation }: StackScreenProps<'SavedRecipe
         // The key stops FlashList from recycling a swiped-open row for another post.
         renderItem={(post) => <SavedRecipeRow key={post.id} post={post} onRemove={() => removeRecipe(post)} />}
         skeletonRowHeight={SKELETON_ROW_HEIGHT}
-        onRefresh={savedRecipes.refresh}
+        onRefresh={savedRecipes.refreshItems}
         emptyView={
           <StatusView icon="bookmark-outline" title={texts.emptyTitle} description={texts.emptyDescription}>
             <Button label={texts.openFeed} onPress={() => navigation.popTo('Tabs', { screen: 'Feed' })} />
