@@ -81,7 +81,18 @@ it('keeps its items when a refresh fails', async () => {
   expect(list.getState()).toMatchObject({ items: [{ id: 'a' }], failure: { page: 'first' }, pendingPage: null });
 });
 
-it('requests a failed page again after a reconnect', async () => {
+it('requests a failed first page again after a reconnect', async () => {
+  const { device, sendPage, sendTimeout, getIds } = setUpList();
+  await sendTimeout(0);
+
+  device.networkMonitor.emit(false);
+  device.networkMonitor.emit(true);
+  await sendPage(1, ['a']);
+
+  expect(getIds()).toEqual(['a']);
+});
+
+it('requests a failed next page again after a reconnect', async () => {
   const { device, list, sendPage, sendTimeout, getIds } = setUpList();
   await sendPage(0, ['a']);
   void list.loadMore();
